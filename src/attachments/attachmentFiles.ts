@@ -1,0 +1,32 @@
+import type { FileSystemService } from '@/services/fileSystem';
+import type { Diary } from '@/storage/generations';
+import { logWarning } from '@/utils/log';
+import { joinUri } from '@/utils/uris';
+
+/** Admits no path separator or dot segment, so a match resolves inside the directory. */
+const FILE_NAME_PATTERN = /^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}\.jpg$/;
+
+/**
+ * The only way from a stored file name to a location, for display, delete, export and backup.
+ * Returns null for a rejected name, which callers treat as a missing file.
+ */
+export function resolveAttachmentUri(diary: Diary, fileName: string): string | null {
+  if (FILE_NAME_PATTERN.test(fileName)) return joinUri(diary.attachmentsUri, fileName);
+  logWarning(`attachment is missing: fileName of length ${fileName.length} is not <uuid>.jpg`);
+  return null;
+}
+
+/** Call after the rows' deletion has committed. A file that stays is an orphan at the next launch. */
+export async function deleteAttachmentFiles(
+  fileSystem: FileSystemService,
+  diary: Diary,
+  fileNames: string[],
+): Promise<void> {
+  for (const fileName of fileNames) {
+    const uri = resolveAttachmentUri(diary, fileName);
+    if (uri === null) continue;
+    await fileSystem
+      .deleteFile(uri)
+      .catch((cause: unknown) => logWarning(`deleteFile failed for ${fileName}`, cause));
+  }
+}

@@ -1,0 +1,39 @@
+export type FileInfo = { byteCount: number; modifiedAtMs: number };
+
+export type FileReader = {
+  byteCount: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+};
+
+export type FileWriter = {
+  append(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+};
+
+/** Every location is a percent-encoded `file://` URI; build them with `joinUri`. */
+export type FileSystemService = {
+  documentDirectoryUri: string;
+  cacheDirectoryUri: string;
+  /** Returns null for a missing file. */
+  getFileInfo(uri: string): Promise<FileInfo | null>;
+  /** Advisory: a write can still fail. */
+  getFreeByteCount(): Promise<number>;
+  /** Returns decoded entry names, and none for a missing directory. */
+  listDirectory(uri: string): Promise<string[]>;
+  /** Creates missing parents. An existing directory is not an error. */
+  createDirectory(uri: string): Promise<void>;
+  /** Deletes recursively. A missing directory is not an error. */
+  deleteDirectory(uri: string): Promise<void>;
+  /** A missing file is not an error. */
+  deleteFile(uri: string): Promise<void>;
+  /** Rejects if `destinationUri` exists. */
+  moveFile(sourceUri: string, destinationUri: string): Promise<void>;
+  readText(uri: string): Promise<string>;
+  readBase64(uri: string): Promise<string>;
+  /** Creates or replaces the file. Not atomic. */
+  writeFile(uri: string, content: string | Uint8Array): Promise<void>;
+  openReader(uri: string): Promise<FileReader>;
+  /** Creates or replaces the file. */
+  openWriter(uri: string): Promise<FileWriter>;
+};

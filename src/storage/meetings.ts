@@ -1,0 +1,58 @@
+import { UNTITLED_MEETING_TITLE } from '@/lib/messages';
+import { type Meeting, meetingSchema } from '@/lib/schemas/meeting';
+import type { SqlExecutor } from '@/services/store';
+import { isBlank } from '@/utils/text';
+
+import { countActionItems } from './actionItems';
+import { countAttachments, deleteOwnerAttachments } from './attachments';
+import { deleteRecords, getRecord, type Table } from './records';
+import type { SearchEntry } from './searchEntries';
+
+function buildMeetingEntries(meeting: Meeting): SearchEntry[] {
+  const { id: recordId, date, title, participants, location, notes } = meeting;
+  return [
+    { recordId, date, kind: 'meeting', title, body: [participants, location, notes].join('\n') },
+    ...meeting.agenda.map((body, itemIndex): SearchEntry => ({
+      recordId,
+      date,
+      kind: 'agenda',
+      itemIndex,
+      body,
+    })),
+    ...meeting.decisions.map((body, itemIndex): SearchEntry => ({
+      recordId,
+      date,
+      kind: 'decision',
+      itemIndex,
+      body,
+    })),
+  ];
+}
+
+export const MEETINGS: Table<Meeting> = {
+  name: 'meetings',
+  schema: meetingSchema,
+  search: {
+    kinds: ['meeting', 'agenda', 'decision'],
+    buildEntries: (meetings) => meetings.flatMap(buildMeetingEntries),
+  },
+};
+
+/** Returns the names of the image files to delete after the transaction commits. */
+export async function deleteMeeting(executor: SqlExecutor, meetingId: string): Promise<string[]> {
+  await deleteRecords(executor, MEETINGS, [meetingId]);
+  return deleteOwnerAttachments(executor, { ownerType: 'meeting', ownerId: meetingId });
+}
+
+/** True for a stored meeting with no text, list rows or images. */
+export async function isMeetingEmpty(executor: SqlExecutor, meetingId: string): Promise<boolean> {
+  const meeting = await getRecord(executor, MEETINGS, meetingId);
+  if (meeting === null) return false;
+  const { title, participants, location, notes, agenda, decisions } = meeting;
+  return (
+    title === UNTITLED_MEETING_TITLE &&
+    [participants, location, notes, ...agenda, ...decisions].every(isBlank) &&
+    (await countActionItems(executor, meetingId)) === 0 &&
+    (await countAttachments(executor, { ownerType: 'meeting', ownerId: meetingId })) === 0
+  );
+}

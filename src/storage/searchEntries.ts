@@ -1,0 +1,60 @@
+import type { SqlExecutor } from '@/services/store';
+import { normalizeSearchText, parseSearchTerms } from '@/utils/searchText';
+import { truncateText } from '@/utils/text';
+
+import { insertRows } from './sql';
+
+// SQLite rejects an expression deeper than 1,000 levels and a LIKE pattern over 50,000 bytes.
+const MAX_TERM_COUNT = 200;
+const MAX_TERM_LENGTH = 5_000;
+
+export type SearchKind =
+  'schedule' | 'meeting' | 'agenda' | 'decision' | 'action' | 'plan' | 'memo' | 'note';
+
+/** One searchable part of a record, before normalization. */
+export type SearchEntry = {
+  recordId: string;
+  kind: SearchKind;
+  /** The index of an agenda item or decision within its meeting. */
+  itemIndex?: number;
+  date: string;
+  title?: string;
+  body: string;
+};
+
+export async function insertSearchEntries(
+  executor: SqlExecutor,
+  entries: SearchEntry[],
+): Promise<void> {
+  const rows = entries.map(({ recordId, kind, itemIndex = 0, date, title = '', body }) => {
+    const normalizedTitle = normalizeSearchText(title);
+    const text = `${normalizedTitle}\n${normalizeSearchText(body)}`;
+    return { recordId, kind, itemIndex, date, title: normalizedTitle, text };
+  });
+  await insertRows(executor, 'searchEntries', rows);
+}
+
+export async function deleteSearchEntries(
+  executor: SqlExecutor,
+  recordId: string,
+  kinds: SearchKind[],
+): Promise<void> {
+  await executor.writeRows(
+    'DELETE FROM searchEntries WHERE recordId = ? AND kind IN (SELECT value FROM json_each(?))',
+    [recordId, JSON.stringify(kinds)],
+  );
+}
+
+/** Builds the condition that normalized `column` contains every term of `query`. */
+export function buildMatchCondition(
+  column: string,
+  query: string,
+): { sql: string; params: string[] } {
+  const terms = parseSearchTerms(query).slice(0, MAX_TERM_COUNT);
+  return {
+    sql: terms.map(() => `${column} LIKE ? ESCAPE '\\'`).join(' AND ') || 'TRUE',
+    params: terms.map(
+      (term) => `%${truncateText(term, MAX_TERM_LENGTH).replace(/[\\%_]/g, '\\$&')}%`,
+    ),
+  };
+}

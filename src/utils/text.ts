@@ -1,0 +1,27 @@
+export function isBlank(text: string): boolean {
+  return !/\S/.test(text);
+}
+
+/** Groups thousands without Intl, which is too slow on Android to call once per row. */
+export function formatNumber(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "1 meeting", "1,200 meetings" */
+export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function splitLines(text: string): string[] {
+  return text.split(/\r\n|[\n\r\u2028\u2029]/);
+}
+
+/** Cuts `text` to at most `maxLength` code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
+}

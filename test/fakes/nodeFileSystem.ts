@@ -1,0 +1,69 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import type { FileSystemService } from '@/services/fileSystem';
+
+/**
+ * Real files in a new temporary directory. The calls are synchronous, as most are on the phone,
+ * so they also complete under fake timers.
+ */
+export function createNodeFileSystem(): FileSystemService {
+  const rootDirectory = fs.mkdtempSync(
+    path.join(process.env.TEST_FILES_DIRECTORY ?? os.tmpdir(), 'dayfolio-'),
+  );
+
+  function createRootChild(name: string) {
+    const directory = path.join(rootDirectory, name);
+    fs.mkdirSync(directory);
+    return `${pathToFileURL(directory).href}/`;
+  }
+
+  return {
+    documentDirectoryUri: createRootChild('documents'),
+    cacheDirectoryUri: createRootChild('cache'),
+    async getFileInfo(uri) {
+      const stats = fs.statSync(fileURLToPath(uri), { throwIfNoEntry: false });
+      return stats?.isFile() ? { byteCount: stats.size, modifiedAtMs: stats.mtimeMs } : null;
+    },
+    async getFreeByteCount() {
+      const stats = fs.statfsSync(rootDirectory);
+      return stats.bavail * stats.bsize;
+    },
+    async listDirectory(uri) {
+      return fs.existsSync(fileURLToPath(uri)) ? [...fs.readdirSync(fileURLToPath(uri))] : [];
+    },
+    async createDirectory(uri) {
+      fs.mkdirSync(fileURLToPath(uri), { recursive: true });
+    },
+    deleteDirectory: async (uri) => fs.rmSync(fileURLToPath(uri), { recursive: true, force: true }),
+    deleteFile: async (uri) => fs.rmSync(fileURLToPath(uri), { force: true }),
+    async moveFile(sourceUri, destinationUri) {
+      if (fs.existsSync(fileURLToPath(destinationUri)))
+        throw new Error(`destinationUri exists: ${destinationUri}`);
+      fs.renameSync(fileURLToPath(sourceUri), fileURLToPath(destinationUri));
+    },
+    readText: async (uri) => fs.readFileSync(fileURLToPath(uri), 'utf8'),
+    readBase64: async (uri) => fs.readFileSync(fileURLToPath(uri), 'base64'),
+    writeFile: async (uri, content) => fs.writeFileSync(fileURLToPath(uri), content),
+    async openReader(uri) {
+      const descriptor = fs.openSync(fileURLToPath(uri), 'r');
+      return {
+        byteCount: fs.fstatSync(descriptor).size,
+        async read(offset, length) {
+          const bytes = new Uint8Array(length);
+          return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
+        },
+        close: async () => fs.closeSync(descriptor),
+      };
+    },
+    async openWriter(uri) {
+      const descriptor = fs.openSync(fileURLToPath(uri), 'w');
+      return {
+        append: async (bytes) => fs.writeFileSync(descriptor, bytes),
+        close: async () => fs.closeSync(descriptor),
+      };
+    },
+  };
+}
