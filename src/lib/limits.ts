@@ -8,7 +8,6 @@ export const MAX_LENGTH = {
   decision: 5_000,
   meetingNotes: 100_000,
   actionText: 300,
-  actionOwner: 500,
   planText: 200,
   periodMemo: 20_000,
   noteBody: 100_000,
@@ -16,6 +15,9 @@ export const MAX_LENGTH = {
 
 /** Applies to the agenda and to the decisions of one meeting. */
 export const MAX_LIST_ROW_COUNT = 50;
+
+/** Occurrences that one operation adds to a series. */
+export const MAX_OCCURRENCE_COUNT = 1_000;
 
 export const MIN_DATE = '1900-01-01';
 export const MAX_DATE = '2199-12-31';

@@ -1,21 +1,26 @@
 import type { ActionItem } from './schemas/actionItem';
 import type { Meeting } from './schemas/meeting';
 import type { Note } from './schemas/note';
+import type { Frequency } from './schemas/recurrenceRule';
 import type { Schedule } from './schemas/schedule';
 
-type SharedEntryField =
-  'id' | 'date' | 'start' | 'end' | 'title' | 'important' | 'recurrenceRuleId';
-
-export type ScheduleSummary = Pick<Schedule, SharedEntryField | 'endDate' | 'allDay'> & {
-  kind: 'schedule';
-  memoPreview: string;
+type EntrySummary = Pick<Schedule, 'id' | 'date' | 'start' | 'end' | 'title' | 'important'> & {
+  /** Null outside a series. */
+  frequency: Frequency | null;
 };
 
-export type MeetingSummary = Pick<Meeting, SharedEntryField | 'location' | 'phase'> & {
-  kind: 'meeting';
-  agendaCount: number;
-  openActionCount: number;
-};
+export type ScheduleSummary = EntrySummary &
+  Pick<Schedule, 'endDate' | 'allDay'> & {
+    kind: 'schedule';
+    memoPreview: string;
+  };
+
+export type MeetingSummary = EntrySummary &
+  Pick<Meeting, 'location' | 'phase'> & {
+    kind: 'meeting';
+    agendaCount: number;
+    openActionCount: number;
+  };
 
 /** What a calendar page shows of a schedule or a meeting. */
 export type CalendarEntry = ScheduleSummary | MeetingSummary;

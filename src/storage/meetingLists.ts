@@ -9,7 +9,8 @@ import { readCount, readRecords } from './sql';
 export type MeetingFilter = 'upcoming' | 'past' | 'all';
 
 const SUMMARY_COLUMNS = `'meeting' AS kind, meetings.id, meetings.date, start, "end", meetings.title,
-  important, recurrenceRuleId, location, phase, json_array_length(agenda) AS agendaCount,
+  important, location, phase, json_array_length(agenda) AS agendaCount,
+  (SELECT frequency FROM recurrenceRules WHERE id = recurrenceRuleId) AS frequency,
   (SELECT COUNT(*) FROM actionItems WHERE meetingId = meetings.id AND done = 0) AS openActionCount`;
 
 const DATE_CONDITIONS: Record<MeetingFilter, string> = {

@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@/lib/limits';
 import { type Note, noteSchema } from '@/lib/schemas/note';
 import type { NoteSummary } from '@/lib/summaries';
 import type { SqlExecutor } from '@/services/store';
-import { createWallClockConverter } from '@/utils/clock';
+import { convertToWallClock } from '@/utils/clock';
 import { isBlank } from '@/utils/text';
 
 import { countAttachments, deleteOwnerAttachments } from './attachments';
@@ -12,11 +12,10 @@ import { readCount, readRecords } from './sql';
 
 /** A note without a date is found under the date of its last edit. */
 function buildNoteEntries(notes: Note[]): SearchEntry[] {
-  const convertToWallClock = createWallClockConverter();
   return notes.map(({ id, date, updatedAt, title, body }) => ({
     recordId: id,
     kind: 'note',
-    date: date ?? convertToWallClock(new Date(updatedAt)).date,
+    date: date ?? convertToWallClock(updatedAt).date,
     title,
     body,
   }));

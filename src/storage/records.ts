@@ -9,7 +9,7 @@ import {
   type SearchEntry,
   type SearchKind,
 } from './searchEntries';
-import { encodeValue, insertRows, readRecords, updateColumns } from './sql';
+import { encodeValue, insertRows, readRecords, updateRows } from './sql';
 
 export type StoredRecord = { id: string };
 
@@ -57,6 +57,15 @@ export async function getRecord<Row extends StoredRecord>(
   return records[0] ?? null;
 }
 
+export async function hasRecord<Row extends StoredRecord>(
+  executor: SqlExecutor,
+  table: Table<Row>,
+  id: string,
+): Promise<boolean> {
+  const rows = await executor.readRows(`SELECT 1 FROM ${table.name} WHERE id = ?`, [id]);
+  return rows.length > 0;
+}
+
 /** Validates and inserts `records` with their search entries. */
 export async function insertRecords<Row extends StoredRecord>(
   executor: SqlExecutor,
@@ -70,7 +79,42 @@ export async function insertRecords<Row extends StoredRecord>(
   }
 }
 
-/** Validates the result and writes only the changed columns. A deleted record stays deleted. */
+/** Validates each result and writes only the changed columns, with new search entries. */
+export async function updateRecords<Row extends StoredRecord>(
+  executor: SqlExecutor,
+  table: Table<Row>,
+  storedRecords: Row[],
+  getChanges: (record: Row) => Partial<Row>,
+): Promise<void> {
+  const changedRecords: Row[] = [];
+  const changedColumns = new Set<keyof Row & string>();
+
+  for (const storedRecord of storedRecords) {
+    const timestamps = 'updatedAt' in storedRecord ? { updatedAt: getTimestamp() } : {};
+    const record = parseRecord(table, {
+      ...storedRecord,
+      ...getChanges(storedRecord),
+      ...timestamps,
+    });
+    const columns = listChangedColumns(storedRecord, record);
+    if (columns.every((column) => column === 'updatedAt')) continue;
+    changedRecords.push(record);
+    columns.forEach((column) => changedColumns.add(column));
+  }
+  if (changedRecords.length === 0) return;
+
+  await updateRows(executor, table.name, changedRecords, [...changedColumns]);
+  if (table.search) {
+    await deleteSearchEntries(
+      executor,
+      changedRecords.map((record) => record.id),
+      table.search.kinds,
+    );
+    await insertSearchEntries(executor, await table.search.buildEntries(changedRecords, executor));
+  }
+}
+
+/** A deleted record stays deleted. */
 export async function updateRecord<Row extends StoredRecord>(
   executor: SqlExecutor,
   table: Table<Row>,
@@ -78,18 +122,7 @@ export async function updateRecord<Row extends StoredRecord>(
   changes: Partial<Row>,
 ): Promise<void> {
   const storedRecord = await getRecord(executor, table, id);
-  if (storedRecord === null) return;
-
-  const timestamps = 'updatedAt' in storedRecord ? { updatedAt: getTimestamp() } : {};
-  const record = parseRecord(table, { ...storedRecord, ...changes, ...timestamps, id });
-  const changedColumns = listChangedColumns(storedRecord, record);
-  if (changedColumns.every((column) => column === 'updatedAt')) return;
-
-  await updateColumns(executor, table.name, record, changedColumns);
-  if (table.search) {
-    await deleteSearchEntries(executor, id, table.search.kinds);
-    await insertSearchEntries(executor, await table.search.buildEntries([record], executor));
-  }
+  if (storedRecord !== null) await updateRecords(executor, table, [storedRecord], () => changes);
 }
 
 export async function deleteRecords<Row extends StoredRecord>(

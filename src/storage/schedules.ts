@@ -23,7 +23,8 @@ export const SCHEDULES: Table<Schedule> = {
 };
 
 const SUMMARY_COLUMNS = `'schedule' AS kind, id, date, endDate, allDay, start, "end", title, important,
-  recurrenceRuleId, substr(memo, 1, 120) AS memoPreview`;
+  substr(memo, 1, 120) AS memoPreview,
+  (SELECT frequency FROM recurrenceRules WHERE id = recurrenceRuleId) AS frequency`;
 
 /** Includes schedules that start before the range and continue into it. */
 export function listSchedulesInRange(

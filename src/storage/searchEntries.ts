@@ -36,12 +36,13 @@ export async function insertSearchEntries(
 
 export async function deleteSearchEntries(
   executor: SqlExecutor,
-  recordId: string,
+  recordIds: string[],
   kinds: SearchKind[],
 ): Promise<void> {
   await executor.writeRows(
-    'DELETE FROM searchEntries WHERE recordId = ? AND kind IN (SELECT value FROM json_each(?))',
-    [recordId, JSON.stringify(kinds)],
+    `DELETE FROM searchEntries
+     WHERE recordId IN (SELECT value FROM json_each(?)) AND kind IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(recordIds), JSON.stringify(kinds)],
   );
 }
 

@@ -1,7 +1,7 @@
 import { type Settings, settingsSchema } from '@/lib/schemas/settings';
 import type { SqlExecutor } from '@/services/store';
 
-import { readRecords, updateColumns } from './sql';
+import { readRecords, updateRows } from './sql';
 
 const SETTINGS_ROW_ID = 1;
 
@@ -17,5 +17,5 @@ export async function updateSettings(
   changes: Partial<Settings>,
 ): Promise<void> {
   const row = { ...settingsSchema.partial().parse(changes), id: SETTINGS_ROW_ID };
-  await updateColumns(executor, 'settings', row, Object.keys(changes) as (keyof Settings)[]);
+  await updateRows(executor, 'settings', [row], Object.keys(changes) as (keyof Settings)[]);
 }

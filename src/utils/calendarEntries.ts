@@ -3,10 +3,7 @@ import type { CalendarEntry } from '@/lib/summaries';
 import type { WallClock } from './clock';
 import { formatFullDate } from './dateFormat';
 import { formatCount } from './text';
-import { addMinutes } from './times';
-
-/** How long an entry without an end time counts as current. */
-const ASSUMED_DURATION_MINUTES = 60;
+import { addMinutes, DEFAULT_DURATION_MINUTES } from './times';
 
 export type DayMarks = { scheduleCount: number; meetingCount: number; important: boolean };
 
@@ -17,6 +14,10 @@ export function getStartTime(entry: CalendarEntry): string | null {
 
 export function getLastDate(entry: CalendarEntry): string {
   return entry.kind === 'schedule' ? (entry.endDate ?? entry.date) : entry.date;
+}
+
+export function isMultiDay(entry: CalendarEntry): boolean {
+  return getLastDate(entry) !== entry.date;
 }
 
 export function compareEntries(first: CalendarEntry, second: CalendarEntry): number {
@@ -33,7 +34,7 @@ export function filterEntriesOnDate(entries: CalendarEntry[], date: string): Cal
 export function isEntryCurrent(entry: CalendarEntry, clock: WallClock): boolean {
   const start = getStartTime(entry);
   if (start === null) return false;
-  const end = entry.end ?? addMinutes(start, ASSUMED_DURATION_MINUTES);
+  const end = entry.end ?? addMinutes(start, DEFAULT_DURATION_MINUTES);
   const now = clock.date + clock.time;
   return entry.date + start <= now && now < getLastDate(entry) + end;
 }

@@ -12,9 +12,20 @@ export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`
   return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
 }
 
-/** Joins the non-empty parts with a middle dot. */
-export function joinDetails(...parts: (string | null | false)[]): string {
+type OptionalText = string | null | undefined | false;
+
+/** Joins the non-empty parts of a caption. */
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty parts of an accessible name. */
+export function joinNameParts(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
 }
 
 export function splitLines(text: string): string[] {

@@ -1,6 +1,9 @@
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 
-const USES_24_HOUR_CLOCK = new Intl.DateTimeFormat(undefined, {
+export const DEFAULT_START_TIME = '09:00';
+export const DEFAULT_DURATION_MINUTES = 60;
+
+export const USES_24_HOUR_CLOCK = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
   timeZone: 'UTC',
   numberingSystem: 'latn',

@@ -15,7 +15,7 @@ export const actionItemSchema = z.object({
   id: idSchema,
   meetingId: idSchema,
   text: createRequiredTextSchema(MAX_LENGTH.actionText),
-  owner: makeOptional(createTextSchema(MAX_LENGTH.actionOwner)),
+  owner: makeOptional(createTextSchema(Infinity)),
   due: makeOptional(dateSchema),
   done: z.boolean(),
   doneAt: makeOptional(timestampSchema),

@@ -1,0 +1,17 @@
+import { createDatabaseService } from '@/services/database';
+import type { Services } from '@/services/services';
+
+import { createExpoFileSystem } from './expoFileSystem';
+import { createExpoSqlEngine } from './expoSqlEngine';
+import { nativeAppState } from './nativeAppState';
+import { createNativeDateTimePicker } from './nativeDateTimePicker';
+
+export function createDeviceServices(): Services {
+  const fileSystem = createExpoFileSystem();
+  return {
+    appState: nativeAppState,
+    database: createDatabaseService(createExpoSqlEngine(fileSystem)),
+    dateTimePicker: createNativeDateTimePicker(),
+    fileSystem,
+  };
+}

@@ -1,0 +1,7 @@
+import type { PlanItem } from '@/lib/schemas/planItem';
+
+/** "1 of 3", or undefined for an empty plan. */
+export function formatPlanProgress(items: PlanItem[]): string | undefined {
+  if (items.length === 0) return undefined;
+  return `${items.filter((item) => item.done).length} of ${items.length}`;
+}
