@@ -9,7 +9,11 @@ const TRANSFORMED_PACKAGES = [
   'nativewind',
 ];
 
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  // The Jest resolver of React Native ignores package exports.
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+};
 
 /** Screens and device implementations run once per phone platform. */
 function createPhoneProject(platform) {

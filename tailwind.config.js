@@ -1,5 +1,4 @@
 const path = require('node:path');
-const { hairlineWidth } = require('nativewind/theme');
 
 const { LIGHT_COLORS } = require('./src/lib/colors');
 
@@ -12,6 +11,5 @@ module.exports = {
     colors: Object.fromEntries(
       Object.keys(LIGHT_COLORS).map((token) => [token, `var(--${token})`]),
     ),
-    extend: { borderWidth: { hairline: hairlineWidth() } },
   },
 };

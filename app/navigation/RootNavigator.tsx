@@ -1,0 +1,53 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSetAtom } from 'jotai';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { failedWriteAtom, toastAtom } from '@/atoms/feedback';
+import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary';
+import { useClockUpdates } from '@/hooks/calendar/useClockUpdates';
+import type { StackParams } from '@/lib/routes';
+import { useColors } from '@/providers/ThemeProvider';
+
+import { ScheduleModal } from '../modals/ScheduleModal';
+import { MeetingPage } from '../pages/MeetingPage';
+import { NotePage } from '../pages/NotePage';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function useNavigationTheme(): Theme {
+  const { background } = useColors();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+}
+
+export function RootNavigator(): ReactNode {
+  const theme = useNavigationTheme();
+  const setFailedWrite = useSetAtom(failedWriteAtom);
+  const setToast = useSetAtom(toastAtom);
+  useClockUpdates();
+
+  /** Retry and Undo belong to the screen that offered them. */
+  function handleStateChange(): void {
+    setFailedWrite(null);
+    setToast((toast) => (toast?.onUndo ? null : toast));
+  }
+
+  return (
+    <NavigationContainer theme={theme} onStateChange={handleStateChange}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Meeting" component={MeetingPage} />
+        <Stack.Screen name="Note" component={NotePage} />
+        <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Screen name="Schedule" component={ScheduleModal} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

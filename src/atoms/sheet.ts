@@ -1,0 +1,42 @@
+import { atom } from 'jotai';
+
+import type { IconName } from '@/lib/icons';
+import type { PickerRequest } from '@/services/dateTimePicker';
+
+export type SheetOption<Value> = {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  isSelected?: boolean;
+};
+
+export type ActionSheetContent<Value> = {
+  title: string;
+  message?: string;
+  options: SheetOption<Value>[];
+  cancelLabel?: string;
+};
+
+export type PickerSheetContent = PickerRequest & { title: string };
+
+export type ChecklistSheetContent<Value> = {
+  title: string;
+  message: string;
+  options: SheetOption<Value>[];
+  confirmLabel: string;
+};
+
+export type SheetContent =
+  | ({ type: 'actions' } & ActionSheetContent<unknown>)
+  | ({ type: 'checklist' } & ChecklistSheetContent<unknown>)
+  | ({ type: 'picker' } & PickerSheetContent);
+
+export type OpenSheet = {
+  id: string;
+  content: SheetContent;
+  /** `result` is null when the sheet is dismissed. */
+  close: (result: unknown) => void;
+};
+
+export const sheetAtom = atom<OpenSheet | null>(null);

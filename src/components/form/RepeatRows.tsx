@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+
+import { ChipButton } from '@/components/buttons/ChipButton';
+import { Separator } from '@/components/layout/Separator';
+import { useActionSheet } from '@/hooks/sheets/useSheet';
+import { type Frequency, recurrenceRuleSchema } from '@/lib/schemas/recurrenceRule';
+import type { SeriesPosition } from '@/storage/series/series';
+import { describeFrequency, getDefaultRepeatEnd, type Repeat } from '@/utils/recurrence';
+
+import { FieldError } from './FieldError';
+import { FormRow } from './FormRow';
+import { LinkRow } from './LinkRow';
+import { PickerButton } from './PickerButton';
+
+const CHOICES = ['never', ...recurrenceRuleSchema.shape.frequency.options] as const;
+
+type RepeatRowsProps = {
+  date: string;
+  repeat: Repeat | null;
+  position: SeriesPosition | null;
+  error: string | null;
+  onChange: (repeat: Repeat | null) => unknown;
+};
+
+export function RepeatRows({
+  date,
+  repeat,
+  position,
+  error,
+  onChange,
+}: RepeatRowsProps): ReactNode {
+  const showActionSheet = useActionSheet();
+  const currentChoice = repeat?.frequency ?? 'never';
+
+  function describeChoice(choice: Frequency | 'never'): string {
+    if (choice === 'never') return 'Never';
+    return describeFrequency(
+      choice,
+      position?.rule.frequency === choice ? position.rule.startDate : date,
+    );
+  }
+
+  async function handleChoose(): Promise<void> {
+    const choice = await showActionSheet({
+      title: 'Repeat',
+      options: CHOICES.map((value) => ({
+        value,
+        label: describeChoice(value),
+        isSelected: value === currentChoice,
+      })),
+    });
+    if (choice === null || choice === currentChoice) return;
+    await onChange(
+      choice === 'never' ? null : { frequency: choice, endDate: getDefaultRepeatEnd(choice, date) },
+    );
+  }
+
+  return (
+    <>
+      <LinkRow label="Repeat" value={describeChoice(currentChoice)} onPress={handleChoose} />
+      {repeat && (
+        <>
+          <Separator />
+          <FormRow label="Until">
+            <PickerButton
+              label="Repeat until"
+              mode="date"
+              value={repeat.endDate}
+              isInvalid={error !== null}
+              onChange={(endDate) => onChange({ frequency: repeat.frequency, endDate })}
+            />
+          </FormRow>
+          <FieldError message={error} />
+        </>
+      )}
+    </>
+  );
+}
+
+type ExtendSeriesRowProps = { repeat: Repeat; onChange: (repeat: Repeat) => unknown };
+
+export function ExtendSeriesRow({
+  repeat: { frequency, endDate },
+  onChange,
+}: ExtendSeriesRowProps): ReactNode {
+  return (
+    <FormRow label="Last in this series" icon="repeat">
+      <ChipButton
+        label="Extend"
+        tone="schedule"
+        onPress={() => onChange({ frequency, endDate: getDefaultRepeatEnd(frequency, endDate) })}
+      />
+    </FormRow>
+  );
+}

@@ -1,0 +1,33 @@
+import { useAtomValue } from 'jotai';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type OpenSheet, sheetAtom } from '@/atoms/sheet';
+
+import { ActionSheet } from './ActionSheet';
+import { ChecklistSheet } from './ChecklistSheet';
+import { PickerSheet } from './PickerSheet';
+
+function renderSheet({ id, content, close }: OpenSheet): ReactNode {
+  switch (content.type) {
+    case 'actions':
+      return <ActionSheet key={id} {...content} onClose={close} />;
+    case 'checklist':
+      return <ChecklistSheet key={id} {...content} onClose={close} />;
+    case 'picker':
+      return <PickerSheet key={id} {...content} onClose={close} />;
+  }
+}
+
+/** Shows the open sheet above `children`, which it hides from screen readers meanwhile. */
+export function SheetHost({ children }: PropsWithChildren): ReactNode {
+  const sheet = useAtomValue(sheetAtom);
+  return (
+    <>
+      <View className="flex-1" collapsable={false} aria-hidden={sheet !== null}>
+        {children}
+      </View>
+      {sheet && renderSheet(sheet)}
+    </>
+  );
+}

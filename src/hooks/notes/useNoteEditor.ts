@@ -1,0 +1,52 @@
+import type { Draft } from '@/autosave/Draft';
+import { useDraft, useTextDraft } from '@/hooks/autosave/useDraft';
+import { type RecordEditor, useRecordEditor } from '@/hooks/autosave/useRecordEditor';
+import { useConfirmation } from '@/hooks/sheets/useSheet';
+import { MAX_LENGTH } from '@/lib/limits';
+import type { Note } from '@/lib/schemas/note';
+import { deleteNote, isNoteEmpty, NOTES } from '@/storage/notes';
+
+type NoteEditorState = Pick<RecordEditor<Note>, 'draftKey' | 'ensureStored'> & {
+  titleDraft: Draft<string>;
+  bodyDraft: Draft<string>;
+  dateDraft: Draft<string | null>;
+  confirmAndDelete: () => Promise<void>;
+};
+
+export function useNoteEditor(note: Note, isNew: boolean): NoteEditorState {
+  const askConfirmation = useConfirmation();
+  const { draftKey, ensureStored, saveFields, deleteRecord } = useRecordEditor({
+    table: NOTES,
+    record: note,
+    isNew,
+    deleteIfEmpty: async (executor) => {
+      if (await isNoteEmpty(executor, note.id)) await deleteNote(executor, note.id);
+    },
+  });
+
+  const titleDraft = useTextDraft(note.title, {
+    key: `${draftKey}/title`,
+    maxLength: MAX_LENGTH.title,
+    save: (title) => saveFields({ title }),
+  });
+  const bodyDraft = useTextDraft(note.body, {
+    key: `${draftKey}/body`,
+    maxLength: MAX_LENGTH.noteBody,
+    save: (body) => saveFields({ body }),
+  });
+  const dateDraft = useDraft(note.date, {
+    key: `${draftKey}/date`,
+    save: (date) => saveFields({ date }),
+  });
+
+  async function confirmAndDelete(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: 'Delete this note?',
+      message: "Its text and images will be deleted. This can't be undone.",
+      confirmLabel: 'Delete note',
+    });
+    if (isConfirmed) await deleteRecord((executor) => deleteNote(executor, note.id));
+  }
+
+  return { draftKey, ensureStored, titleDraft, bodyDraft, dateDraft, confirmAndDelete };
+}
