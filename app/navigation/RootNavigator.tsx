@@ -13,6 +13,7 @@ import { useColors } from '@/providers/ThemeProvider';
 import { ScheduleModal } from '../modals/ScheduleModal';
 import { MeetingPage } from '../pages/MeetingPage';
 import { NotePage } from '../pages/NotePage';
+import { SettingsPage } from '../pages/SettingsPage';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Meeting" component={MeetingPage} />
         <Stack.Screen name="Note" component={NotePage} />
+        <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Schedule" component={ScheduleModal} />
         </Stack.Group>

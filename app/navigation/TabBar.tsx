@@ -16,6 +16,8 @@ import { MAX_HEADER_FONT_SCALE } from '@/lib/typography';
 import { TodayTabIcon } from './TodayTabIcon';
 
 const TABS = [
+  { name: 'Year', firstPage: 'yearCalendar', icon: 'grid' },
+  { name: 'Month', firstPage: 'month', icon: 'calendar' },
   { name: 'Today', firstPage: 'day', icon: null },
   { name: 'Meetings', firstPage: 'meetings', icon: 'people' },
   { name: 'Notes', firstPage: 'notes', icon: 'document-text' },

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 
 import { pageHistoryAtom } from '@/atoms/pageHistory';
@@ -10,8 +10,10 @@ import { useDiaryNavigation } from '@/hooks/navigation/useDiaryNavigation';
 import type { TabParams } from '@/lib/routes';
 
 import { MeetingsTab } from '../tabs/MeetingsTab';
+import { MonthTab } from '../tabs/MonthTab';
 import { NotesTab } from '../tabs/NotesTab';
 import { TodayTab } from '../tabs/TodayTab';
+import { YearTab } from '../tabs/YearTab';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -19,13 +21,13 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactNode {
   const isFocused = useIsFocused();
   const { openPreviousPage } = useDiaryNavigation();
-  const [pageHistory, setPageHistory] = useAtom(pageHistoryAtom);
+  const setPageHistory = useSetAtom(pageHistoryAtom);
 
   // A restore remounts the navigator, which then starts on the Day page again.
   useEffect(() => () => setPageHistory(['day']), [setPageHistory]);
 
   // The navigator's own history knows tabs, but not their segments or unsaved text.
-  useAndroidBack(isFocused && pageHistory.length > 1, openPreviousPage);
+  useAndroidBack(isFocused, openPreviousPage);
 
   return (
     <Tabs.Navigator
@@ -35,6 +37,8 @@ export function TabNavigator(): ReactNode {
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       tabBar={({ state }) => <TabBar currentTab={state.routeNames[state.index]} />}
     >
+      <Tabs.Screen name="Year" component={YearTab} />
+      <Tabs.Screen name="Month" component={MonthTab} />
       <Tabs.Screen name="Today" component={TodayTab} initialParams={{ page: 'day' }} />
       <Tabs.Screen name="Meetings" component={MeetingsTab} />
       <Tabs.Screen name="Notes" component={NotesTab} />

@@ -1,34 +1,49 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
-import { todayAtom } from '@/atoms/dates';
+import { todayAtom, weekStartAtom } from '@/atoms/dates';
 import { PeriodPager } from '@/components/calendar/PeriodPager';
 import { WeekStrip } from '@/components/calendar/WeekStrip';
 import { DayPage } from '@/components/day/DayPage';
+import { PageSegments } from '@/components/headers/PageSegments';
 import { PeriodHeader } from '@/components/headers/PeriodHeader';
 import { createAddAction } from '@/components/layout/FloatingActions';
 import { Screen } from '@/components/layout/Screen';
+import { WeekPage } from '@/components/week/WeekPage';
 import { usePeriod } from '@/hooks/calendar/usePeriod';
 import { useDiaryNavigation } from '@/hooks/navigation/useDiaryNavigation';
-import { getDayHeading } from '@/utils/headings';
+import type { TabProps } from '@/lib/routes';
+import { getDayHeading, getWeekHeading } from '@/utils/headings';
 
-export function TodayTab(): ReactNode {
+const SEGMENTS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+] as const;
+
+export function TodayTab({ route }: TabProps): ReactNode {
+  const isDay = route.params.page === 'day';
   const { openNewSchedule, openNewMeeting } = useDiaryNavigation();
-  const period = usePeriod('day');
+  const period = usePeriod(isDay ? 'day' : 'week');
   const today = useAtomValue(todayAtom);
+  const weekStart = useAtomValue(weekStartAtom);
 
+  const heading = isDay
+    ? getDayHeading(period.date, today)
+    : getWeekHeading(period.date, weekStart);
   const actions = [
     createAddAction('Schedule', 'accent', () => openNewSchedule(period.date)),
     createAddAction('Meeting', 'meetingText', () => openNewMeeting(period.date)),
   ];
 
   return (
-    <Screen
-      header={<PeriodHeader period={period} {...getDayHeading(period.date, today)} />}
-      actions={actions}
-    >
-      <WeekStrip selectedDate={period.date} />
-      <PeriodPager period={period} renderPage={(date) => <DayPage date={date} />} />
+    <Screen header={<PeriodHeader period={period} {...heading} />} actions={actions}>
+      <PageSegments segments={SEGMENTS} page={route.params.page} />
+      {isDay && <WeekStrip selectedDate={period.date} />}
+      <PeriodPager
+        key={period.scope}
+        period={period}
+        renderPage={(date) => (isDay ? <DayPage date={date} /> : <WeekPage date={date} />)}
+      />
     </Screen>
   );
 }

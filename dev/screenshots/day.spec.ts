@@ -9,7 +9,6 @@ import {
 import { captureScene } from './captureScene';
 
 captureScene('day', '', async (page, capture) => {
-  await capture('day');
   await getInput(page, 'Plan item 2').fill('A plan item that is far too long. '.repeat(7));
   await capture('day-row-too-long');
   await press(page, 'Plan item 2 options');

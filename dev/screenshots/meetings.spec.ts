@@ -3,7 +3,6 @@ import { captureScene } from './captureScene';
 
 captureScene('meeting lists', '', async (page, capture) => {
   await selectTab(page, 'Meetings');
-  await capture('meetings');
   await page.getByRole('searchbox').fill('zebra');
   await capture('meetings-no-results');
   await selectTab(page, /^Open actions/);

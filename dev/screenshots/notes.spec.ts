@@ -3,7 +3,6 @@ import { captureScene } from './captureScene';
 
 captureScene('notes', '', async (page, capture) => {
   await selectTab(page, 'Notes');
-  await capture('notes');
   await page.getByRole('searchbox').fill('zebra');
   await capture('notes-no-results');
   await press(page, 'Clear search', 'Warehouse layout ideas');

@@ -3,7 +3,7 @@ import type { FileSystemService } from '@/services/fileSystem';
 const CACHE_KEY_PREFIX = '/files?uri=';
 
 export type BrowserFileSystem = FileSystemService & {
-  getFile(uri: string): File;
+  getFile(uri: string): Blob;
   putFile(uri: string, parts: BlobPart[]): Promise<void>;
 };
 
@@ -12,22 +12,22 @@ export async function createBrowserFileSystem(
   diaryName: string,
   isPersistent: boolean,
 ): Promise<BrowserFileSystem> {
-  const files = new Map<string, File>();
+  const files = new Map<string, Blob>();
   const cache = isPersistent ? await caches.open(`dayfolio-${diaryName}`) : null;
 
   for (const request of (await cache?.keys()) ?? []) {
     const blob = await (await cache?.match(request))?.blob();
-    if (blob) files.set(new URL(request.url).searchParams.get('uri') ?? '', new File([blob], ''));
+    if (blob) files.set(new URL(request.url).searchParams.get('uri') ?? '', blob);
   }
 
-  function getFile(uri: string): File {
+  function getFile(uri: string): Blob {
     const file = files.get(uri);
     if (!file) throw new Error(`no file at ${uri}`);
     return file;
   }
 
   async function putFile(uri: string, parts: BlobPart[]): Promise<void> {
-    files.set(uri, new File(parts, ''));
+    files.set(uri, new Blob(parts));
     await cache?.put(CACHE_KEY_PREFIX + encodeURIComponent(uri), new Response(getFile(uri)));
   }
 
@@ -46,10 +46,7 @@ export async function createBrowserFileSystem(
     getFile,
     putFile,
     deleteFile,
-    getFileInfo: async (uri) =>
-      files.has(uri)
-        ? { byteCount: getFile(uri).size, modifiedAtMs: getFile(uri).lastModified }
-        : null,
+    getFileSize: async (uri) => files.get(uri)?.size ?? null,
     getFreeByteCount: async () => (await navigator.storage.estimate()).quota ?? 0,
     listDirectory: async (directoryUri) => {
       const names = listUris(directoryUri).flatMap((uri) =>

@@ -25,6 +25,17 @@ export type MeetingSummary = EntrySummary &
 /** What a calendar page shows of a schedule or a meeting. */
 export type CalendarEntry = ScheduleSummary | MeetingSummary;
 
+/** The entries of one kind that cover the same days. */
+export type EntryTally = {
+  kind: CalendarEntry['kind'];
+  firstDate: string;
+  lastDate: string;
+  entryCount: number;
+  important: boolean;
+};
+
+export type ImportantEntry = { id: string; title: string; firstDate: string; lastDate: string };
+
 export type ActionItemSummary = ActionItem & { meetingTitle: string };
 
 export type NoteSummary = Pick<Note, 'id' | 'title' | 'date' | 'updatedAt'> & {

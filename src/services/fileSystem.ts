@@ -1,5 +1,3 @@
-export type FileInfo = { byteCount: number; modifiedAtMs: number };
-
 export type FileReader = {
   byteCount: number;
   read(offset: number, length: number): Promise<Uint8Array>;
@@ -16,7 +14,7 @@ export type FileSystemService = {
   documentDirectoryUri: string;
   cacheDirectoryUri: string;
   /** Returns null for a missing file. */
-  getFileInfo(uri: string): Promise<FileInfo | null>;
+  getFileSize(uri: string): Promise<number | null>;
   /** Advisory: a write can still fail. */
   getFreeByteCount(): Promise<number>;
   /** Returns decoded entry names, and none for a missing directory. */

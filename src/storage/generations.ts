@@ -42,7 +42,8 @@ async function listGenerations(fileSystem: FileSystemService): Promise<number[]>
 /** Returns the highest generation that has a commit marker, or null on a fresh install. */
 export async function findActiveGeneration(fileSystem: FileSystemService): Promise<number | null> {
   for (const generation of await listGenerations(fileSystem)) {
-    if (await fileSystem.getFileInfo(getMarkerUri(fileSystem, generation))) return generation;
+    const markerSize = await fileSystem.getFileSize(getMarkerUri(fileSystem, generation));
+    if (markerSize !== null) return generation;
   }
   return null;
 }

@@ -26,17 +26,16 @@ const SUMMARY_COLUMNS = `'schedule' AS kind, id, date, endDate, allDay, start, "
   substr(memo, 1, 120) AS memoPreview,
   (SELECT frequency FROM recurrenceRules WHERE id = recurrenceRuleId) AS frequency`;
 
-/** Includes schedules that start before the range and continue into it. */
+/** Selects the schedules that start between the dates ?1 and ?2, or continue into that range. */
+export function buildScheduleRangeQuery(columns: string): string {
+  return `SELECT ${columns} FROM schedules WHERE date BETWEEN ?1 AND ?2
+    UNION ALL
+    SELECT ${columns} FROM schedules INDEXED BY schedulesByEndDate WHERE endDate >= ?1 AND date < ?1`;
+}
+
 export function listSchedulesInRange(
   executor: SqlExecutor,
   { firstDate, lastDate }: DateRange,
 ): Promise<ScheduleSummary[]> {
-  return readRecords(
-    executor,
-    `SELECT ${SUMMARY_COLUMNS} FROM schedules WHERE date BETWEEN ? AND ?
-     UNION ALL
-     SELECT ${SUMMARY_COLUMNS} FROM schedules INDEXED BY schedulesByEndDate
-     WHERE endDate >= ? AND date < ?`,
-    [firstDate, lastDate, firstDate, firstDate],
-  );
+  return readRecords(executor, buildScheduleRangeQuery(SUMMARY_COLUMNS), [firstDate, lastDate]);
 }

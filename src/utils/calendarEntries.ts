@@ -2,6 +2,7 @@ import type { CalendarEntry } from '@/lib/summaries';
 
 import type { WallClock } from './clock';
 import { formatFullDate } from './dateFormat';
+import type { DateRange } from './dates';
 import { formatCount } from './text';
 import { addMinutes, DEFAULT_DURATION_MINUTES } from './times';
 
@@ -27,8 +28,15 @@ export function compareEntries(first: CalendarEntry, second: CalendarEntry): num
   return firstKey < secondKey ? -1 : 1;
 }
 
+export function filterEntriesInRange(
+  entries: CalendarEntry[],
+  { firstDate, lastDate }: DateRange,
+): CalendarEntry[] {
+  return entries.filter((entry) => entry.date <= lastDate && firstDate <= getLastDate(entry));
+}
+
 export function filterEntriesOnDate(entries: CalendarEntry[], date: string): CalendarEntry[] {
-  return entries.filter((entry) => entry.date <= date && date <= getLastDate(entry));
+  return filterEntriesInRange(entries, { firstDate: date, lastDate: date });
 }
 
 export function isEntryCurrent(entry: CalendarEntry, clock: WallClock): boolean {

@@ -1,4 +1,6 @@
-import { countDaysBetween, getDayOfMonth, getWeekdayIndex } from './dates';
+import type { WeekStart } from '@/lib/schemas/settings';
+
+import { countDaysBetween, type DateRange, getDayOfMonth, getWeekdayIndex } from './dates';
 import { formatCount } from './text';
 
 // Tables instead of Intl, which is too slow on Android to call once per calendar cell.
@@ -46,9 +48,14 @@ export function formatShortWeekday(date: string): string {
   return formatWeekday(date).slice(0, 3);
 }
 
+/** "March 2027", from a date or a month key. */
+export function formatMonthAndYear(date: string): string {
+  return `${formatMonthName(date)} ${date.slice(0, 4)}`;
+}
+
 /** "10 March 2027" */
 export function formatFullDate(date: string): string {
-  return `${getDayOfMonth(date)} ${formatMonthName(date)} ${date.slice(0, 4)}`;
+  return `${getDayOfMonth(date)} ${formatMonthAndYear(date)}`;
 }
 
 function formatYearSuffix(date: string, today: string): string {
@@ -80,4 +87,16 @@ export function formatRelativeDate(date: string, today: string): string {
   return dayCount > 0
     ? `in ${formatCount(dayCount, 'day')}`
     : `${formatCount(-dayCount, 'day')} ago`;
+}
+
+/** "8 – 14 March 2027", "29 Mar – 4 Apr 2027" or "28 Dec 2026 – 3 Jan 2027". */
+export function formatDateRange({ firstDate, lastDate }: DateRange): string {
+  if (firstDate.slice(0, 7) === lastDate.slice(0, 7))
+    return `${getDayOfMonth(firstDate)} – ${formatFullDate(lastDate)}`;
+  return `${formatShortDate(firstDate, lastDate)} – ${formatShortDate(lastDate, lastDate)} ${lastDate.slice(0, 4)}`;
+}
+
+export function listShortWeekdays(weekStart: WeekStart): string[] {
+  const names = WEEKDAY_NAMES.map((name) => name.slice(0, 3));
+  return weekStart === 'sun' ? names : [...names.slice(1), 'Sun'];
 }

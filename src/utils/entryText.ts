@@ -2,6 +2,7 @@ import { FREQUENCY_LABELS } from '@/lib/labels';
 import type { CalendarEntry, MeetingSummary, ScheduleSummary } from '@/lib/summaries';
 
 import { getLastDate, isMultiDay } from './calendarEntries';
+import { formatDateRange } from './dateFormat';
 import { countDaysBetween } from './dates';
 import { collapseWhitespace, formatCount, joinDetails, joinNameParts } from './text';
 import { formatTimeRange } from './times';
@@ -37,6 +38,12 @@ export function describeEntry(entry: CalendarEntry, date: string): string {
     formatEntryTimes(entry, date),
     entry.important && 'important',
   );
+}
+
+/** Returns the accessible name of the bar of a multi-day schedule. */
+export function describeSpan(entry: CalendarEntry): string {
+  const dates = formatDateRange({ firstDate: entry.date, lastDate: getLastDate(entry) });
+  return joinNameParts(entry.title, entry.kind, dates, entry.important && 'important');
 }
 
 function getScheduleDetails(schedule: ScheduleSummary, date: string): string {

@@ -2,6 +2,7 @@ import type { PlanScope } from '@/lib/schemas/planItem';
 import type { WeekStart } from '@/lib/schemas/settings';
 
 import { addDays, addMonths, clampDate, parseDate } from './dates';
+import { getMonthKey } from './months';
 import { getWeekKey } from './weeks';
 
 const DATE_KEY_LENGTH = 'YYYY-MM-DD'.length;
@@ -12,7 +13,7 @@ export function getPeriodKey(scope: PlanScope, date: string, weekStart: WeekStar
     case 'year':
       return date.slice(0, 4);
     case 'month':
-      return date.slice(0, 7);
+      return getMonthKey(date);
     case 'week':
       return getWeekKey(date, weekStart);
     case 'day':

@@ -5,3 +5,8 @@ export function formatPlanProgress(items: PlanItem[]): string | undefined {
   if (items.length === 0) return undefined;
   return `${items.filter((item) => item.done).length} of ${items.length}`;
 }
+
+export function formatPlanSummary(items: PlanItem[]): string {
+  if (items.length === 0) return 'No plans yet';
+  return `${formatPlanProgress(items)} ${items.length === 1 ? 'plan' : 'plans'} done`;
+}

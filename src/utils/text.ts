@@ -36,3 +36,16 @@ export function splitLines(text: string): string[] {
 export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }
+
+/** Breaks `text` only at spaces. The last line takes all the remaining words. */
+export function wrapWords(text: string, lineLength: number, maxLineCount: number): string[] {
+  const [firstWord = '', ...words] = collapseWhitespace(text).split(' ');
+  const lines = [firstWord];
+  for (const word of words) {
+    const extendedLine = `${lines.at(-1)} ${word}`;
+    if (extendedLine.length <= lineLength || lines.length === maxLineCount)
+      lines[lines.length - 1] = extendedLine;
+    else lines.push(word);
+  }
+  return lines;
+}

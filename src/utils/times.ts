@@ -36,6 +36,12 @@ export function formatTime(time: string): string {
   return dayPeriod === null ? digits : `${digits} ${dayPeriod}`;
 }
 
+/** "14:30", or "2:30p" in a 12-hour locale, for a narrow day column. */
+export function formatCompactTime(time: string): string {
+  const { digits, dayPeriod } = getTimeParts(time);
+  return digits + (dayPeriod?.charAt(0).toLowerCase() ?? '');
+}
+
 /** "10:00 – 11:00", "10:00", or an empty string when both are null. */
 export function formatTimeRange(start: string | null, end: string | null): string {
   return [start, end]

@@ -14,3 +14,18 @@ export function getWeekKey(date: string, weekStart: WeekStart): string {
     ? parseDate(date).toFormat("kkkk-'W'WW")
     : getWeekRange(date, 'sun').firstDate;
 }
+
+/** An ISO week corresponds to the Sunday before its Monday. A key of the target form is kept. */
+export function convertWeekKey(weekKey: string, weekStart: WeekStart): string {
+  // The day after a week's first day belongs to the same week under either start.
+  return getWeekKey(addDays(parseDate(weekKey).toISODate(), 1), weekStart);
+}
+
+/** Returns the Monday of the week that contains `date`. Its ISO week gives the week its number. */
+export function getWeekMonday(date: string, weekStart: WeekStart): string {
+  return addDays(getWeekRange(date, weekStart).firstDate, weekStart === 'mon' ? 0 : 1);
+}
+
+export function getWeekNumber(date: string, weekStart: WeekStart): number {
+  return parseDate(getWeekMonday(date, weekStart)).weekNumber;
+}

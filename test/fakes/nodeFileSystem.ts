@@ -23,9 +23,9 @@ export function createNodeFileSystem(): FileSystemService {
   return {
     documentDirectoryUri: createRootChild('documents'),
     cacheDirectoryUri: createRootChild('cache'),
-    async getFileInfo(uri) {
+    async getFileSize(uri) {
       const stats = fs.statSync(fileURLToPath(uri), { throwIfNoEntry: false });
-      return stats?.isFile() ? { byteCount: stats.size, modifiedAtMs: stats.mtimeMs } : null;
+      return stats?.isFile() ? stats.size : null;
     },
     async getFreeByteCount() {
       const stats = fs.statfsSync(rootDirectory);

@@ -1,5 +1,12 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 
 import { advanceTime, services } from './app';
 
@@ -13,19 +20,39 @@ function matchName(name: Name) {
   return typeof name === 'string' ? new RegExp(`^${name}(,|$)`) : name;
 }
 
-export function getControl(name: Name, role = 'button') {
-  return screen.getByRole(role, { name: matchName(name) });
+function getAccessibleName(element: ReactTestInstance) {
+  return (
+    element.props.accessibilityLabel ??
+    element.props['aria-label'] ??
+    within(element).queryAllByText(/./)[0]?.props.children
+  );
 }
 
-export function queryControl(name: Name, role = 'button') {
-  return screen.queryByRole(role, { name: matchName(name) });
+/** Unlike the name option of getByRole, this ignores the text inside a labelled control. */
+function listControls(name: Name, role: string) {
+  return screen
+    .queryAllByRole(role, { includeHiddenElements: true })
+    .filter(
+      (element) =>
+        matchName(name).test(getAccessibleName(element)) && !isHiddenFromAccessibility(element),
+    );
 }
 
 /** Returns accessible names in screen order. */
 export function listControlNames(name: Name, role = 'button') {
-  return screen
-    .queryAllByRole(role, { name: matchName(name) })
-    .map((element) => element.props.accessibilityLabel);
+  return listControls(name, role).map(getAccessibleName);
+}
+
+export function queryControl(name: Name, role = 'button') {
+  return listControls(name, role)[0] ?? null;
+}
+
+export function getControl(name: Name, role = 'button') {
+  const controls = listControls(name, role);
+  if (controls.length === 1) return controls[0];
+  throw new Error(
+    `expected 1 ${role} named ${name}, received ${controls.length} among: ${listControlNames(/./, role).join(' | ')}`,
+  );
 }
 
 export function getInput(label: string) {

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 
 import { ChipButton } from '@/components/buttons/ChipButton';
 import { Separator } from '@/components/layout/Separator';
-import { useActionSheet } from '@/hooks/sheets/useSheet';
 import { type Frequency, recurrenceRuleSchema } from '@/lib/schemas/recurrenceRule';
 import type { SeriesPosition } from '@/storage/series/series';
 import { describeFrequency, getDefaultRepeatEnd, type Repeat } from '@/utils/recurrence';
 
+import { ChoiceRow } from './ChoiceRow';
 import { FieldError } from './FieldError';
 import { FormRow } from './FormRow';
-import { LinkRow } from './LinkRow';
 import { PickerButton } from './PickerButton';
 
 const CHOICES = ['never', ...recurrenceRuleSchema.shape.frequency.options] as const;
@@ -29,9 +28,6 @@ export function RepeatRows({
   error,
   onChange,
 }: RepeatRowsProps): ReactNode {
-  const showActionSheet = useActionSheet();
-  const currentChoice = repeat?.frequency ?? 'never';
-
   function describeChoice(choice: Frequency | 'never'): string {
     if (choice === 'never') return 'Never';
     return describeFrequency(
@@ -40,24 +36,20 @@ export function RepeatRows({
     );
   }
 
-  async function handleChoose(): Promise<void> {
-    const choice = await showActionSheet({
-      title: 'Repeat',
-      options: CHOICES.map((value) => ({
-        value,
-        label: describeChoice(value),
-        isSelected: value === currentChoice,
-      })),
-    });
-    if (choice === null || choice === currentChoice) return;
-    await onChange(
+  function handleChoose(choice: Frequency | 'never'): unknown {
+    return onChange(
       choice === 'never' ? null : { frequency: choice, endDate: getDefaultRepeatEnd(choice, date) },
     );
   }
 
   return (
     <>
-      <LinkRow label="Repeat" value={describeChoice(currentChoice)} onPress={handleChoose} />
+      <ChoiceRow
+        label="Repeat"
+        options={CHOICES.map((value) => ({ value, label: describeChoice(value) }))}
+        value={repeat?.frequency ?? 'never'}
+        onChange={handleChoose}
+      />
       {repeat && (
         <>
           <Separator />

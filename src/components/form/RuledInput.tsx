@@ -46,6 +46,8 @@ export function RuledInput({ lengthLimit, lineCount, ...inputProps }: RuledInput
             style={[
               StyleSheet.absoluteFill,
               {
+                // The border below takes the place of the last rule.
+                bottom: 1,
                 experimental_backgroundImage: `linear-gradient(${clearColor} ${ruleOffset}px, ${colors.separator} ${ruleOffset}px)`,
                 experimental_backgroundSize: `100% ${LINE_HEIGHT_PT}px`,
                 experimental_backgroundRepeat: 'repeat-y',

@@ -17,6 +17,7 @@ export function SwitchRow({ isOn, disabled, onChange, ...rowProps }: SwitchRowPr
     <FormRow {...rowProps}>
       <View>
         <Switch
+          accessible
           aria-label={rowProps.label}
           aria-disabled={disabled}
           value={isOn}

@@ -5,7 +5,7 @@ import { type Segment, SegmentedControl } from '@/components/buttons/SegmentedCo
 import { useDiaryNavigation } from '@/hooks/navigation/useDiaryNavigation';
 import type { Page } from '@/lib/routes';
 
-type PageSegmentsProps = { segments: Segment<Page>[]; page: Page };
+type PageSegmentsProps = { segments: readonly Segment<Page>[]; page: Page };
 
 /** Switches between the pages of one tab. */
 export function PageSegments({ segments, page }: PageSegmentsProps): ReactNode {

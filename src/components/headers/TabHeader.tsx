@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
+import { useDiaryNavigation } from '@/hooks/navigation/useDiaryNavigation';
 import { COMPACT_WIDTH_PT } from '@/lib/layout';
 import { MAX_HEADER_FONT_SCALE } from '@/lib/typography';
 
@@ -12,13 +14,14 @@ type TabHeaderProps = PropsWithChildren<{
   titleAction?: { label: string; onPress: () => unknown };
 }>;
 
-/** `children` are the buttons beside the title. */
+/** `children` are the buttons between the title and Settings. */
 export function TabHeader({
   title,
   subtitle = ' ',
   titleAction,
   children,
 }: TabHeaderProps): ReactNode {
+  const { openScreen } = useDiaryNavigation();
   const isCompact = useWindowDimensions().width < COMPACT_WIDTH_PT;
 
   const heading = (
@@ -49,7 +52,14 @@ export function TabHeader({
             <View className="h-11 justify-center">{heading}</View>
           )}
         </View>
-        <View className={`flex-row ${isCompact ? '-mr-1.5 gap-1' : 'gap-1.5'}`}>{children}</View>
+        <View className={`flex-row ${isCompact ? '-mr-1.5 gap-1' : 'gap-1.5'}`}>
+          {children}
+          <RoundButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => openScreen('Settings')}
+          />
+        </View>
       </View>
       <AppText
         variant="subtitle"

@@ -1,14 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useStore } from 'jotai';
 import { useMemo } from 'react';
+import { BackHandler } from 'react-native';
 
-import { selectedDateAtom } from '@/atoms/dates';
+import { selectedDateAtom, todayAtom } from '@/atoms/dates';
 import { pageHistoryAtom } from '@/atoms/pageHistory';
 import { useConfirmSaved } from '@/hooks/autosave/useConfirmSaved';
 import { type Page, PAGE_TABS, type StackNavigation, type StackParams } from '@/lib/routes';
 import type { CalendarEntry } from '@/lib/summaries';
-import { clampDate } from '@/utils/dates';
+import { clampDate, type DateRange } from '@/utils/dates';
 import { generateId } from '@/utils/ids';
+import { chooseDateInRange } from '@/utils/months';
 
 const MAX_HISTORY_LENGTH = 20;
 
@@ -16,6 +18,8 @@ type DiaryNavigation = {
   selectDate(date: string): Promise<boolean>;
   /** Keeps the selected date unless `date` is given. */
   openPage(page: Page, date?: string): Promise<void>;
+  openPeriod(page: 'week' | 'month', range: DateRange): Promise<void>;
+  /** Leaves the app when there is no previous page. */
   openPreviousPage(): Promise<void>;
   openScreen<Name extends keyof StackParams>(name: Name, params?: StackParams[Name]): Promise<void>;
   openEntry(entry: Pick<CalendarEntry, 'kind' | 'id'>): Promise<void>;
@@ -32,11 +36,16 @@ export function useDiaryNavigation(): DiaryNavigation {
   const confirmSaved = useConfirmSaved();
 
   return useMemo(() => {
-    function showLastPage(history: Page[]): void {
-      const page = history.at(-1);
-      if (!page) return;
+    function showPage(page: Page, history: Page[]): void {
       atomStore.set(pageHistoryAtom, history.slice(-MAX_HISTORY_LENGTH));
       navigation.navigate('Tabs', { screen: PAGE_TABS[page], params: { page } }, { pop: true });
+    }
+
+    async function openPage(page: Page, date?: string): Promise<void> {
+      if (!(await confirmSaved())) return;
+      if (date) atomStore.set(selectedDateAtom, clampDate(date));
+      const history = atomStore.get(pageHistoryAtom);
+      showPage(page, history.at(-1) === page ? history : [...history, page]);
     }
 
     const openScreen: DiaryNavigation['openScreen'] = async (name, params) => {
@@ -51,14 +60,18 @@ export function useDiaryNavigation(): DiaryNavigation {
         if (isSaved) atomStore.set(selectedDateAtom, clampDate(date));
         return isSaved;
       },
-      openPage: async (page, date) => {
-        if (!(await confirmSaved())) return;
-        if (date) atomStore.set(selectedDateAtom, clampDate(date));
-        const history = atomStore.get(pageHistoryAtom);
-        showLastPage(history.at(-1) === page ? history : [...history, page]);
-      },
+      openPage,
+      openPeriod: (page, range) =>
+        openPage(
+          page,
+          chooseDateInRange(range, atomStore.get(selectedDateAtom), atomStore.get(todayAtom)),
+        ),
       openPreviousPage: async () => {
-        if (await confirmSaved()) showLastPage(atomStore.get(pageHistoryAtom).slice(0, -1));
+        if (!(await confirmSaved())) return;
+        const history = atomStore.get(pageHistoryAtom).slice(0, -1);
+        const page = history.at(-1);
+        if (page) showPage(page, history);
+        else BackHandler.exitApp();
       },
       openScreen,
       openEntry: ({ kind, id }) =>

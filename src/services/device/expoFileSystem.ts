@@ -34,9 +34,9 @@ export function createExpoFileSystem(): FileSystemService {
   return {
     documentDirectoryUri: Paths.document.uri,
     cacheDirectoryUri: Paths.cache.uri,
-    getFileInfo: async (uri) => {
+    getFileSize: async (uri) => {
       const file = new File(uri);
-      return file.exists ? { byteCount: file.size, modifiedAtMs: file.lastModified ?? 0 } : null;
+      return file.exists ? file.size : null;
     },
     getFreeByteCount: async () => Paths.availableDiskSpace,
     listDirectory: async (uri) => {

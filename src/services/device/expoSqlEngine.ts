@@ -31,8 +31,8 @@ export function createExpoSqlEngine(fileSystem: FileSystemService): SqlEngine {
     openDriver: (directoryUri) => openExpoDriver(DATABASE_FILE_NAME, directoryUri),
     deleteDatabase: async (directoryUri) => {
       // deleteDatabaseAsync rejects when the file is missing.
-      const fileInfo = await fileSystem.getFileInfo(joinUri(directoryUri, DATABASE_FILE_NAME));
-      if (fileInfo !== null) await deleteDatabaseAsync(DATABASE_FILE_NAME, directoryUri);
+      const byteCount = await fileSystem.getFileSize(joinUri(directoryUri, DATABASE_FILE_NAME));
+      if (byteCount !== null) await deleteDatabaseAsync(DATABASE_FILE_NAME, directoryUri);
     },
   };
 }

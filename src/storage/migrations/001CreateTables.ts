@@ -85,6 +85,7 @@ export const CREATE_TABLES: string[] = [
     text TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX planItemsByPeriod ON planItems (scope, periodKey, "order")',
+  'CREATE INDEX openPlanItemsByPeriod ON planItems (scope, periodKey) WHERE done = 0',
 
   `CREATE TABLE periodMemos (
     id TEXT PRIMARY KEY,

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { PageScrollView } from '@/components/layout/PageScrollView';
+import { PlanSection } from '@/components/plans/PlanSection';
+import { useYearPlan } from '@/hooks/calendar/useYearData';
+import { listMonthKeys } from '@/utils/months';
+
+import { MonthPlanCard } from './MonthPlanCard';
+
+export function YearPlan({ year }: { year: string }): ReactNode {
+  const plan = useYearPlan(year);
+  if (!plan) return <LoadingState />;
+
+  return (
+    <PageScrollView>
+      <PlanSection title="This year" scope="year" periodKey={year} items={plan.yearItems} />
+      {listMonthKeys(year).map((monthKey) => (
+        <MonthPlanCard
+          key={monthKey}
+          monthKey={monthKey}
+          items={plan.monthItems.filter((item) => item.periodKey === monthKey)}
+          goalsText={plan.goals.find((memo) => memo.periodKey === monthKey)?.text ?? ''}
+        />
+      ))}
+    </PageScrollView>
+  );
+}
