@@ -59,6 +59,8 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/newline-after-import': ['error', { considerComments: true }],
+      'import/no-duplicates': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'fetch', 'Buffer'],

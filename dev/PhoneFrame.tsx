@@ -2,10 +2,9 @@ import { type ReactNode, useRef } from 'react';
 
 import type { AppStatus } from '@/services/appState';
 
-const CONDITIONS = {
-  appStatus: ['active', 'inactive', 'background'],
-  storage: ['working', 'failWrites', 'failReads'],
-};
+import { CONDITIONS } from './simulator';
+
+const CONTROLS = { appStatus: ['active', 'inactive', 'background'], ...CONDITIONS };
 
 /** Shows the app at phone size in a wide window, beside the controls of the simulator. */
 export function PhoneFrame(): ReactNode {
@@ -43,7 +42,7 @@ export function PhoneFrame(): ReactNode {
             {diaryName} diary
           </a>
         ))}
-        {Object.entries(CONDITIONS).map(([condition, values]) => (
+        {Object.entries(CONTROLS).map(([condition, values]) => (
           <label key={condition} style={{ display: 'grid' }}>
             {condition}
             <select

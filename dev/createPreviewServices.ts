@@ -1,8 +1,11 @@
 import { createDatabaseService } from '@/services/database';
+import { addPageRule } from '@/services/pdf';
 import type { Services } from '@/services/services';
 
-import { simulatedAppState } from './simulator';
+import { simulatedAppState, waitForSimulatedWork } from './simulator';
+import { downloadFile, saveModuleCopy } from './standIns/browserFiles';
 import { createBrowserFileSystem } from './standIns/browserFileSystem';
+import { createBrowserImages } from './standIns/browserImages';
 import { BrowserPicker } from './standIns/BrowserPicker';
 import { createBrowserSqlEngine } from './standIns/browserSqlEngine';
 
@@ -15,5 +18,21 @@ export async function createPreviewServices(diaryName: string): Promise<Services
     database: createDatabaseService(createBrowserSqlEngine(isPersistent)),
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
     fileSystem,
+    images: createBrowserImages(fileSystem),
+    pdf: {
+      printToFile: async (html, layout) => {
+        await waitForSimulatedWork();
+        return saveModuleCopy(fileSystem, 'Print', addPageRule(html, layout));
+      },
+    },
+    sharing: {
+      shareFile: async (uri, fileType) => {
+        // A page cannot create a PDF, so it downloads the HTML, ready for the browser's Print.
+        const fileName = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+        downloadFile(fileType === 'pdf' ? `${fileName}.html` : fileName, fileSystem.getFile(uri));
+      },
+      shareText: async (subject, text) => downloadFile(`${subject}.txt`, new Blob([text])),
+      saveToFolder: null,
+    },
   };
 }

@@ -7,9 +7,11 @@ import { useColorScheme } from 'react-native';
 import { failedWriteAtom, toastAtom } from '@/atoms/feedback';
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary';
 import { useClockUpdates } from '@/hooks/calendar/useClockUpdates';
+import { useLaunchCleanup } from '@/hooks/launch/useLaunchCleanup';
 import type { StackParams } from '@/lib/routes';
 import { useColors } from '@/providers/ThemeProvider';
 
+import { ImageViewerModal } from '../modals/ImageViewerModal';
 import { ScheduleModal } from '../modals/ScheduleModal';
 import { MeetingPage } from '../pages/MeetingPage';
 import { NotePage } from '../pages/NotePage';
@@ -29,6 +31,7 @@ export function RootNavigator(): ReactNode {
   const setFailedWrite = useSetAtom(failedWriteAtom);
   const setToast = useSetAtom(toastAtom);
   useClockUpdates();
+  useLaunchCleanup();
 
   /** Retry and Undo belong to the screen that offered them. */
   function handleStateChange(): void {
@@ -46,6 +49,11 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Meeting" component={MeetingPage} />
         <Stack.Screen name="Note" component={NotePage} />
         <Stack.Screen name="Settings" component={SettingsPage} />
+        <Stack.Screen
+          name="ImageViewer"
+          component={ImageViewerModal}
+          options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+        />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Schedule" component={ScheduleModal} />
         </Stack.Group>

@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { MonthPage } from '@/components/month/MonthPage';
 import { useCalendarEntries } from '@/hooks/calendar/useCalendarEntries';
 import { usePeriod } from '@/hooks/calendar/usePeriod';
+import { useMonthExport } from '@/hooks/export/useMonthExport';
 import { useDiaryNavigation } from '@/hooks/navigation/useDiaryNavigation';
 import { getMonthHeading } from '@/utils/headings';
 import { getMonthGridRange, getMonthKey } from '@/utils/months';
@@ -17,10 +18,12 @@ export function MonthTab(): ReactNode {
   const { openNewSchedule } = useDiaryNavigation();
   const period = usePeriod('month');
   const monthKey = getMonthKey(period.date);
+  const exportMonth = useMonthExport(monthKey);
   const entries = useCalendarEntries(getMonthGridRange(monthKey, useAtomValue(weekStartAtom)));
 
   const actions: FloatingAction[] = [
     createAddAction('Schedule', 'accent', () => openNewSchedule(period.date)),
+    { label: 'Export PDF', icon: 'share-outline', color: 'textSecondary', onPress: exportMonth },
   ];
 
   return (

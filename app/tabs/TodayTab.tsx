@@ -10,6 +10,7 @@ import { PeriodHeader } from '@/components/headers/PeriodHeader';
 import { createAddAction } from '@/components/layout/FloatingActions';
 import { Screen } from '@/components/layout/Screen';
 import { WeekPage } from '@/components/week/WeekPage';
+import { useAddImages } from '@/hooks/attachments/useAddImages';
 import { usePeriod } from '@/hooks/calendar/usePeriod';
 import { useDiaryNavigation } from '@/hooks/navigation/useDiaryNavigation';
 import type { TabProps } from '@/lib/routes';
@@ -24,6 +25,7 @@ export function TodayTab({ route }: TabProps): ReactNode {
   const isDay = route.params.page === 'day';
   const { openNewSchedule, openNewMeeting } = useDiaryNavigation();
   const period = usePeriod(isDay ? 'day' : 'week');
+  const addImages = useAddImages({ ownerType: 'day', ownerId: period.date });
   const today = useAtomValue(todayAtom);
   const weekStart = useAtomValue(weekStartAtom);
 
@@ -33,6 +35,7 @@ export function TodayTab({ route }: TabProps): ReactNode {
   const actions = [
     createAddAction('Schedule', 'accent', () => openNewSchedule(period.date)),
     createAddAction('Meeting', 'meetingText', () => openNewMeeting(period.date)),
+    ...(isDay ? [createAddAction('Image', 'textSecondary', addImages)] : []),
   ];
 
   return (

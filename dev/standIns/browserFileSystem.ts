@@ -3,6 +3,7 @@ import type { FileSystemService } from '@/services/fileSystem';
 const CACHE_KEY_PREFIX = '/files?uri=';
 
 export type BrowserFileSystem = FileSystemService & {
+  files: ReadonlyMap<string, Blob>;
   getFile(uri: string): Blob;
   putFile(uri: string, parts: BlobPart[]): Promise<void>;
 };
@@ -43,6 +44,7 @@ export async function createBrowserFileSystem(
   return {
     documentDirectoryUri: `file:///${diaryName}`,
     cacheDirectoryUri: `file:///${diaryName}-cache`,
+    files,
     getFile,
     putFile,
     deleteFile,

@@ -27,7 +27,10 @@ export type ChecklistSheetContent<Value> = {
   confirmLabel: string;
 };
 
+export type ProgressSheetContent = { title: string; fraction?: number };
+
 export type SheetContent =
+  | ({ type: 'progress' } & ProgressSheetContent)
   | ({ type: 'actions' } & ActionSheetContent<unknown>)
   | ({ type: 'checklist' } & ChecklistSheetContent<unknown>)
   | ({ type: 'picker' } & PickerSheetContent);

@@ -3,6 +3,8 @@ import type { Diary } from '@/storage/generations';
 import { logWarning } from '@/utils/log';
 import { joinUri } from '@/utils/uris';
 
+import { discardFile } from './temporaryFiles';
+
 /** Admits no path separator or dot segment, so a match resolves inside the directory. */
 const FILE_NAME_PATTERN = /^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}\.jpg$/;
 
@@ -16,6 +18,20 @@ export function resolveAttachmentUri(diary: Diary, fileName: string): string | n
   return null;
 }
 
+export type AttachmentFile = { fileName: string; uri: string; byteCount: number };
+
+/** Returns null for a rejected name or a missing file. */
+export async function findAttachmentFile(
+  fileSystem: FileSystemService,
+  diary: Diary,
+  fileName: string,
+): Promise<AttachmentFile | null> {
+  const uri = resolveAttachmentUri(diary, fileName);
+  if (uri === null) return null;
+  const byteCount = await fileSystem.getFileSize(uri);
+  return byteCount === null ? null : { fileName, uri, byteCount };
+}
+
 /** Call after the rows' deletion has committed. A file that stays is an orphan at the next launch. */
 export async function deleteAttachmentFiles(
   fileSystem: FileSystemService,
@@ -24,9 +40,6 @@ export async function deleteAttachmentFiles(
 ): Promise<void> {
   for (const fileName of fileNames) {
     const uri = resolveAttachmentUri(diary, fileName);
-    if (uri === null) continue;
-    await fileSystem
-      .deleteFile(uri)
-      .catch((cause: unknown) => logWarning(`deleteFile failed for ${fileName}`, cause));
+    if (uri !== null) await discardFile(fileSystem, uri);
   }
 }

@@ -16,6 +16,9 @@ export const MAX_LENGTH = {
 /** Applies to the agenda and to the decisions of one meeting. */
 export const MAX_LIST_ROW_COUNT = 50;
 
+/** Images per day, meeting or note. */
+export const MAX_IMAGE_COUNT = 20;
+
 /** Occurrences that one operation adds to a series. */
 export const MAX_OCCURRENCE_COUNT = 1_000;
 

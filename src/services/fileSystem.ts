@@ -35,3 +35,10 @@ export type FileSystemService = {
   /** Creates or replaces the file. */
   openWriter(uri: string): Promise<FileWriter>;
 };
+
+const FULL_DISK_FREE_BYTE_COUNT = 20_000_000;
+
+/** Tells whether a failed write is explained by a lack of space. */
+export async function isDiskFull(fileSystem: FileSystemService): Promise<boolean> {
+  return (await fileSystem.getFreeByteCount()) < FULL_DISK_FREE_BYTE_COUNT;
+}

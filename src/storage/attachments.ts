@@ -17,6 +17,11 @@ export function listAttachments(
   );
 }
 
+export async function listAttachmentFileNames(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.readRows<{ fileName: string }>('SELECT fileName FROM attachments');
+  return rows.map((row) => row.fileName);
+}
+
 export function countAttachments(
   executor: SqlExecutor,
   { ownerType, ownerId }: AttachmentOwner,

@@ -111,12 +111,11 @@ export async function openDiary(services: StorageServices): Promise<Diary> {
   }
 }
 
-/** Call only after `activeDiary` has been read successfully, and while no restore is staged. */
-export async function deleteOtherGenerations(
+/** Call only after the active generation has been opened and read. */
+export async function deleteGenerations(
   services: StorageServices,
-  activeDiary: Diary,
+  shouldDelete: (generation: number) => boolean,
 ): Promise<void> {
-  for (const generation of await listGenerations(services.fileSystem)) {
-    if (generation !== activeDiary.generation) await deleteGeneration(services, generation);
-  }
+  for (const generation of (await listGenerations(services.fileSystem)).filter(shouldDelete))
+    await deleteGeneration(services, generation);
 }

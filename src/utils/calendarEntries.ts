@@ -28,6 +28,10 @@ export function compareEntries(first: CalendarEntry, second: CalendarEntry): num
   return firstKey < secondKey ? -1 : 1;
 }
 
+export function sortImportantFirst(entries: CalendarEntry[]): CalendarEntry[] {
+  return [...entries].sort((first, second) => Number(second.important) - Number(first.important));
+}
+
 export function filterEntriesInRange(
   entries: CalendarEntry[],
   { firstDate, lastDate }: DateRange,

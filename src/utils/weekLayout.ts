@@ -1,6 +1,11 @@
 import type { CalendarEntry } from '@/lib/summaries';
 
-import { filterEntriesOnDate, getLastDate, isMultiDay } from './calendarEntries';
+import {
+  filterEntriesOnDate,
+  getLastDate,
+  isMultiDay,
+  sortImportantFirst,
+} from './calendarEntries';
 
 /** The lanes of bars that a Month row shows. Further bars count towards "+N more". */
 export const MONTH_LANE_COUNT = 2;
@@ -17,10 +22,6 @@ export type MonthCellLayout = {
   entries: CalendarEntry[];
   hiddenCount: number;
 };
-
-function sortImportantFirst(entries: CalendarEntry[]): CalendarEntry[] {
-  return [...entries].sort((first, second) => Number(second.important) - Number(first.important));
-}
 
 /** Puts each multi-day entry of the week in the first lane where it overlaps no other. */
 export function layoutSpanBars(entries: CalendarEntry[], weekDates: string[]): SpanBar[] {

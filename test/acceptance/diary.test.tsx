@@ -20,6 +20,7 @@ test('a first launch shows the empty Today page with its add buttons', async () 
   expect(listControlNames(/^Add (schedule|meeting|image)$/)).toEqual([
     'Add schedule',
     'Add meeting',
+    'Add image',
   ]);
 });
 

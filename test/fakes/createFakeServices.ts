@@ -1,10 +1,13 @@
+import { Platform } from 'react-native';
+
 import { createDatabaseService } from '@/services/database';
 
 import { createFakeAppState } from './fakeAppState';
 import { createFakeDateTimePicker } from './fakeDateTimePicker';
+import { createFakeImages } from './fakeImages';
 import { createInMemorySqlEngine } from './inMemorySqlEngine';
 import { createInterceptedSqlEngine } from './interceptedSqlEngine';
-import { createNodeFileSystem } from './nodeFileSystem';
+import { createNodeFileSystem, writeModuleCopy } from './nodeFileSystem';
 
 export function createFakeServices() {
   /** Called before each SQL statement. Give it `failWrites` for the throwing store. */
@@ -18,6 +21,14 @@ export function createFakeServices() {
     ),
     dateTimePicker: createFakeDateTimePicker(),
     fileSystem,
+    images: createFakeImages(fileSystem),
+    // The fake PDF holds the HTML, so that a test can read what was shared.
+    pdf: { printToFile: jest.fn((html) => writeModuleCopy(fileSystem, 'Print', html)) },
+    sharing: {
+      shareFile: jest.fn(),
+      shareText: jest.fn(),
+      saveToFolder: Platform.OS === 'android' ? jest.fn().mockResolvedValue(true) : null,
+    },
   };
 }
 

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { FileSystemService } from '@/services/fileSystem';
+import { generateId } from '@/utils/ids';
+import { joinUri } from '@/utils/uris';
 
 /**
  * Real files in a new temporary directory. The calls are synchronous, as most are on the phone,
@@ -66,4 +68,17 @@ export function createNodeFileSystem(): FileSystemService {
       };
     },
   };
+}
+
+/** Writes a temporary file where the Expo module named `moduleName` would leave one. */
+export async function writeModuleCopy(
+  fileSystem: FileSystemService,
+  moduleName: string,
+  content: string | Uint8Array,
+) {
+  const directoryUri = joinUri(fileSystem.cacheDirectoryUri, moduleName);
+  const uri = joinUri(directoryUri, generateId());
+  await fileSystem.createDirectory(directoryUri);
+  await fileSystem.writeFile(uri, content);
+  return uri;
 }

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ActionRow } from '@/components/actions/ActionRow';
 import { RowButton } from '@/components/buttons/RowButton';
 import { LoadingState } from '@/components/feedback/LoadingState';
+import { ThumbnailGrid } from '@/components/images/Thumbnails';
+import { Card } from '@/components/layout/Card';
 import { PageScrollView } from '@/components/layout/PageScrollView';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { Section } from '@/components/layout/Section';
@@ -50,6 +52,13 @@ export function DayPage({ date }: { date: string }): ReactNode {
         periodKey={date}
         text={day.memoText}
       />
+      {day.attachments.length > 0 && (
+        <Section title="Images" detail={String(day.attachments.length)}>
+          <Card>
+            <ThumbnailGrid attachments={day.attachments} />
+          </Card>
+        </Section>
+      )}
       {day.notes.length > 0 && (
         <Section title="Notes">
           {day.notes.map((note) => (

@@ -2,18 +2,23 @@ import { type ReactNode, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { ChipButton } from '@/components/buttons/ChipButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { SaveIndicator } from '@/components/feedback/SaveIndicator';
 import { LineField } from '@/components/form/LineField';
 import { RuledField } from '@/components/form/RuledField';
 import { BackHeader } from '@/components/headers/BackHeader';
 import { HideKeyboardButton } from '@/components/headers/HideKeyboardButton';
+import { ThumbnailStrip } from '@/components/images/Thumbnails';
 import { Card } from '@/components/layout/Card';
 import { LeaveGuard } from '@/components/layout/LeaveGuard';
 import { Screen } from '@/components/layout/Screen';
+import { useAddImages } from '@/hooks/attachments/useAddImages';
+import { useAttachments } from '@/hooks/attachments/useAttachments';
 import { useScreenInsets } from '@/hooks/layout/useScreenInsets';
 import { useNoteEditor } from '@/hooks/notes/useNoteEditor';
 import { MAX_LENGTH } from '@/lib/limits';
+import type { AttachmentOwner } from '@/lib/schemas/attachment';
 import type { Note } from '@/lib/schemas/note';
 import { MAX_HEADER_FONT_SCALE } from '@/lib/typography';
 
@@ -21,6 +26,9 @@ import { NoteDateChip } from './NoteDateChip';
 
 export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }): ReactNode {
   const editor = useNoteEditor(note, isNew);
+  const owner: AttachmentOwner = { ownerType: 'note', ownerId: note.id };
+  const attachments = useAttachments(owner) ?? [];
+  const addImages = useAddImages(owner, editor.ensureStored);
   const { bottomInset } = useScreenInsets();
   const bodyRef = useRef<TextInput>(null);
 
@@ -63,8 +71,10 @@ export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }): Rea
             />
             <View className="-mt-1 flex-row flex-wrap gap-x-2">
               <NoteDateChip draft={editor.dateDraft} />
+              <ChipButton icon="image-outline" label="Add image" onPress={addImages} />
             </View>
           </View>
+          <ThumbnailStrip attachments={attachments} />
           <Card className="flex-1">
             <RuledField
               ref={bodyRef}

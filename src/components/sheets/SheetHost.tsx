@@ -7,6 +7,7 @@ import { type OpenSheet, sheetAtom } from '@/atoms/sheet';
 import { ActionSheet } from './ActionSheet';
 import { ChecklistSheet } from './ChecklistSheet';
 import { PickerSheet } from './PickerSheet';
+import { ProgressSheet } from './ProgressSheet';
 
 function renderSheet({ id, content, close }: OpenSheet): ReactNode {
   switch (content.type) {
@@ -14,6 +15,8 @@ function renderSheet({ id, content, close }: OpenSheet): ReactNode {
       return <ActionSheet key={id} {...content} onClose={close} />;
     case 'checklist':
       return <ChecklistSheet key={id} {...content} onClose={close} />;
+    case 'progress':
+      return <ProgressSheet key={id} {...content} />;
     case 'picker':
       return <PickerSheet key={id} {...content} onClose={close} />;
   }

@@ -1,9 +1,11 @@
 import { useAtomValue } from 'jotai';
 
 import { todayAtom, weekStartAtom } from '@/atoms/dates';
+import { useAttachments } from '@/hooks/attachments/useAttachments';
 import { useDiaryQuery } from '@/hooks/data/useDiaryQuery';
 import { type PeriodText, usePeriodText } from '@/hooks/plans/usePeriodText';
 import { MIN_DATE } from '@/lib/limits';
+import type { Attachment } from '@/lib/schemas/attachment';
 import type { ActionItemSummary, CalendarEntry, NoteSummary } from '@/lib/summaries';
 import { countOpenActionsDue, listOpenActionsDue } from '@/storage/actionItemLists';
 import { listNotesOnDate } from '@/storage/notes';
@@ -20,6 +22,7 @@ type DayPageData = PeriodText & {
   dueActions: ActionItemSummary[];
   dueActionCount: number;
   notes: NoteSummary[];
+  attachments: Attachment[];
 };
 
 export function useDayPage(date: string): DayPageData | undefined {
@@ -30,6 +33,7 @@ export function useDayPage(date: string): DayPageData | undefined {
   // The week strip needs the same rows, so both use one query.
   const weekEntries = useCalendarEntries(getWeekRange(date, weekStart));
   const periodText = usePeriodText('day', date);
+  const attachments = useAttachments({ ownerType: 'day', ownerId: date });
   const lists = useDiaryQuery(['dayLists', dueRange], (executor) =>
     Promise.all([
       listOpenActionsDue(executor, dueRange, MAX_DUE_ACTION_COUNT),
@@ -38,7 +42,7 @@ export function useDayPage(date: string): DayPageData | undefined {
     ]),
   );
 
-  if (!weekEntries || !periodText || !lists) return undefined;
+  if (!weekEntries || !periodText || !attachments || !lists) return undefined;
   const [dueActions, dueActionCount, notes] = lists;
   return {
     ...periodText,
@@ -46,5 +50,6 @@ export function useDayPage(date: string): DayPageData | undefined {
     dueActions,
     dueActionCount,
     notes,
+    attachments,
   };
 }

@@ -24,8 +24,8 @@ export function useDiaryWrite(): (operation: WriteOperation) => Promise<void> {
     } catch (error) {
       logWarning('write failed', error);
       setFailedWrite({ retry: () => runWrite(operation) });
-      return;
     }
+    // Also after a failure: an operation with several commits may have completed some of them.
     await queryClient.invalidateQueries();
   }
 

@@ -13,4 +13,5 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.output<typeof settingsSchema>;
+export type LockSettings = Pick<Settings, 'lockEnabled' | 'lockDelaySec'>;
 export type WeekStart = Settings['weekStart'];

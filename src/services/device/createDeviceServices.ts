@@ -2,6 +2,9 @@ import { createDatabaseService } from '@/services/database';
 import type { Services } from '@/services/services';
 
 import { createExpoFileSystem } from './expoFileSystem';
+import { expoImages } from './expoImages';
+import { expoPdf } from './expoPdf';
+import { expoSharing } from './expoSharing';
 import { createExpoSqlEngine } from './expoSqlEngine';
 import { nativeAppState } from './nativeAppState';
 import { createNativeDateTimePicker } from './nativeDateTimePicker';
@@ -13,5 +16,8 @@ export function createDeviceServices(): Services {
     database: createDatabaseService(createExpoSqlEngine(fileSystem)),
     dateTimePicker: createNativeDateTimePicker(),
     fileSystem,
+    images: expoImages,
+    pdf: expoPdf,
+    sharing: expoSharing,
   };
 }

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-2 self-stretch overflow-hidden rounded-full bg-surfaceMuted"
+    >
+      <View className="h-2 min-w-2 rounded-full bg-accent" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}
