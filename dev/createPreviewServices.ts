@@ -2,8 +2,9 @@ import { createDatabaseService } from '@/services/database';
 import { addPageRule } from '@/services/pdf';
 import type { Services } from '@/services/services';
 
-import { simulatedAppState, waitForSimulatedWork } from './simulator';
-import { downloadFile, saveModuleCopy } from './standIns/browserFiles';
+import { simulatedAppState, simulator, waitForSimulatedWork } from './simulator';
+import { browserCrypto } from './standIns/browserCrypto';
+import { chooseFiles, downloadFile, saveModuleCopy } from './standIns/browserFiles';
 import { createBrowserFileSystem } from './standIns/browserFileSystem';
 import { createBrowserImages } from './standIns/browserImages';
 import { BrowserPicker } from './standIns/BrowserPicker';
@@ -15,8 +16,23 @@ export async function createPreviewServices(diaryName: string): Promise<Services
   const fileSystem = await createBrowserFileSystem(diaryName, isPersistent);
   return {
     appState: simulatedAppState,
+    authentication: {
+      getMethod: async () => (simulator.authentication === 'noPasscode' ? 'none' : 'faceId'),
+      authenticate: async () => {
+        if (simulator.authentication === 'error') throw new Error('simulated authentication error');
+        return simulator.authentication === 'success';
+      },
+    },
+    crypto: browserCrypto,
     database: createDatabaseService(createBrowserSqlEngine(isPersistent)),
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
+    documentPicker: {
+      pickFile: async () => {
+        const [file] = await chooseFiles({ accept: '', multiple: false });
+        return file ? saveModuleCopy(fileSystem, 'DocumentPicker', file) : null;
+      },
+      importFile: async (pickedUri) => pickedUri,
+    },
     fileSystem,
     images: createBrowserImages(fileSystem),
     pdf: {
@@ -25,6 +41,8 @@ export async function createPreviewServices(diaryName: string): Promise<Services
         return saveModuleCopy(fileSystem, 'Print', addPageRule(html, layout));
       },
     },
+    // A browser has no app switcher and no device backup.
+    privacy: { protectWindow: async () => {}, excludeFromDeviceBackup: async () => {} },
     sharing: {
       shareFile: async (uri, fileType) => {
         // A page cannot create a PDF, so it downloads the HTML, ready for the browser's Print.

@@ -11,7 +11,9 @@ import { useLaunchCleanup } from '@/hooks/launch/useLaunchCleanup';
 import type { StackParams } from '@/lib/routes';
 import { useColors } from '@/providers/ThemeProvider';
 
+import { CreateBackupModal } from '../modals/CreateBackupModal';
 import { ImageViewerModal } from '../modals/ImageViewerModal';
+import { RestoreBackupModal } from '../modals/RestoreBackupModal';
 import { ScheduleModal } from '../modals/ScheduleModal';
 import { MeetingPage } from '../pages/MeetingPage';
 import { NotePage } from '../pages/NotePage';
@@ -56,6 +58,8 @@ export function RootNavigator(): ReactNode {
         />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Schedule" component={ScheduleModal} />
+          <Stack.Screen name="CreateBackup" component={CreateBackupModal} />
+          <Stack.Screen name="RestoreBackup" component={RestoreBackupModal} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

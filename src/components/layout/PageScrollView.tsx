@@ -1,21 +1,16 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { Platform } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useScreenInsets } from '@/hooks/layout/useScreenInsets';
 import { SCREEN_MARGIN_PT } from '@/lib/layout';
 
 type PageScrollViewProps = PropsWithChildren<{
-  ref?: Ref<KeyboardAwareScrollViewRef>;
   /** The distance to keep between the caret and the keyboard. */
   caretClearancePt?: number;
 }>;
 
 export function PageScrollView({
-  ref,
   caretClearancePt = 56,
   children,
 }: PageScrollViewProps): ReactNode {
@@ -23,7 +18,6 @@ export function PageScrollView({
 
   return (
     <KeyboardAwareScrollView
-      ref={ref}
       bottomOffset={caretClearancePt}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
@@ -34,5 +28,14 @@ export function PageScrollView({
     >
       {children}
     </KeyboardAwareScrollView>
+  );
+}
+
+/** Scrolls the groups of a form, with even gaps between them. */
+export function FormScrollView({ children }: PropsWithChildren): ReactNode {
+  return (
+    <PageScrollView>
+      <View className="gap-3.5">{children}</View>
+    </PageScrollView>
   );
 }

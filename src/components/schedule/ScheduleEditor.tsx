@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { RowButton } from '@/components/buttons/RowButton';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { ModalHeader } from '@/components/headers/ModalHeader';
 import { Card } from '@/components/layout/Card';
-import { PageScrollView } from '@/components/layout/PageScrollView';
+import { FormScrollView } from '@/components/layout/PageScrollView';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { Screen } from '@/components/layout/Screen';
 import { useDiaryNavigation } from '@/hooks/navigation/useDiaryNavigation';
@@ -45,38 +44,32 @@ export function ScheduleEditor(source: ScheduleFormSource): ReactNode {
         />
       }
     >
-      <PageScrollView>
-        <View className="gap-4">
-          <RowGroup>
-            <ScheduleTitleField
-              control={form.control}
-              isNew={isNew}
-              onQuickEntry={applyQuickEntry}
-            />
-            <SwitchRow
-              label="Important"
-              icon="star"
-              iconColor="importantMarker"
-              isOn={isImportant}
-              onChange={(important) => setFields({ important })}
-            />
-          </RowGroup>
-          <ScheduleTimeFields formState={formState} position={position} />
+      <FormScrollView>
+        <RowGroup>
+          <ScheduleTitleField control={form.control} isNew={isNew} onQuickEntry={applyQuickEntry} />
+          <SwitchRow
+            label="Important"
+            icon="star"
+            iconColor="importantMarker"
+            isOn={isImportant}
+            onChange={(important) => setFields({ important })}
+          />
+        </RowGroup>
+        <ScheduleTimeFields formState={formState} position={position} />
+        <Card>
+          <ScheduleMemoField control={form.control} />
+        </Card>
+        {!isNew && (
           <Card>
-            <ScheduleMemoField control={form.control} />
+            <RowButton
+              icon="trash-outline"
+              color="danger"
+              label="Delete schedule"
+              onPress={confirmAndDelete}
+            />
           </Card>
-          {!isNew && (
-            <Card>
-              <RowButton
-                icon="trash-outline"
-                color="danger"
-                label="Delete schedule"
-                onPress={confirmAndDelete}
-              />
-            </Card>
-          )}
-        </View>
-      </PageScrollView>
+        )}
+      </FormScrollView>
     </Screen>
   );
 }

@@ -3,22 +3,23 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type OpenSheet, sheetAtom } from '@/atoms/sheet';
+import { WhenUncovered } from '@/components/lock/WhenUncovered';
 
 import { ActionSheet } from './ActionSheet';
 import { ChecklistSheet } from './ChecklistSheet';
 import { PickerSheet } from './PickerSheet';
 import { ProgressSheet } from './ProgressSheet';
 
-function renderSheet({ id, content, close }: OpenSheet): ReactNode {
+function renderSheet({ content, close }: OpenSheet): ReactNode {
   switch (content.type) {
     case 'actions':
-      return <ActionSheet key={id} {...content} onClose={close} />;
+      return <ActionSheet {...content} onClose={close} />;
     case 'checklist':
-      return <ChecklistSheet key={id} {...content} onClose={close} />;
+      return <ChecklistSheet {...content} onClose={close} />;
     case 'progress':
-      return <ProgressSheet key={id} {...content} />;
+      return <ProgressSheet {...content} />;
     case 'picker':
-      return <PickerSheet key={id} {...content} onClose={close} />;
+      return <PickerSheet {...content} onClose={close} />;
   }
 }
 
@@ -30,7 +31,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactNode {
       <View className="flex-1" collapsable={false} aria-hidden={sheet !== null}>
         {children}
       </View>
-      {sheet && renderSheet(sheet)}
+      {sheet && <WhenUncovered key={sheet.id}>{renderSheet(sheet)}</WhenUncovered>}
     </>
   );
 }

@@ -1,46 +1,39 @@
 import { useStore } from 'jotai';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 
-import { weekStartAtom } from '@/atoms/dates';
-import type { Settings } from '@/lib/schemas/settings';
+import { launchAtom, showDiaryAtom } from '@/atoms/launch';
+import { lockAtom } from '@/atoms/lock';
+import { discardStagingDiary } from '@/backup/replaceDiary';
 import { useServices } from '@/providers/ServicesProvider';
-import { type Diary, openDiary } from '@/storage/generations';
+import { getDiaryRootUri, openDiary } from '@/storage/generations';
 import { getSettings } from '@/storage/settings';
 import { logWarning } from '@/utils/log';
 
-type LaunchState =
-  { status: 'opening' } | { status: 'failed'; error: unknown } | { status: 'open'; diary: Diary };
-
-type DiaryLaunch = {
-  state: LaunchState;
-  launchDiary: () => Promise<void>;
-};
-
-export function useDiaryLaunch(): DiaryLaunch {
+/** Opens the diary into `launchAtom`. Returns the function that tries again. */
+export function useDiaryLaunch(): () => Promise<void> {
   const services = useServices();
   const atomStore = useStore();
-  const [state, setState] = useState<LaunchState>({ status: 'opening' });
 
-  const showDiary = useCallback(
-    (diary: Diary, settings: Settings) => {
-      atomStore.set(weekStartAtom, settings.weekStart);
-      setState({ status: 'open', diary });
-    },
-    [atomStore],
-  );
-
-  const launchDiary = useCallback(
-    () =>
-      openDiary(services)
-        .then(async (diary) => showDiary(diary, await getSettings(diary.store)))
-        .catch((error: unknown) => {
-          logWarning('openDiary failed', error);
-          setState({ status: 'failed', error });
-        }),
-    [services, showDiary],
-  );
+  const launchDiary = useCallback(async () => {
+    try {
+      const diary = await openDiary(services);
+      const settings = await getSettings(diary.store);
+      const { lockEnabled, lockDelaySec } = settings;
+      // The lock comes first, so that no frame shows the diary uncovered.
+      atomStore.set(lockAtom, { type: 'launched', settings: { lockEnabled, lockDelaySec } });
+      atomStore.set(showDiaryAtom, { diary, settings });
+    } catch (error) {
+      logWarning('openDiary failed', error);
+      atomStore.set(launchAtom, { status: 'failed', error });
+      return;
+    }
+    await discardStagingDiary(services);
+    await services.privacy
+      .excludeFromDeviceBackup(getDiaryRootUri(services.fileSystem))
+      .catch((cause: unknown) => logWarning('excludeFromDeviceBackup failed', cause));
+  }, [services, atomStore]);
 
   useEffect(() => void launchDiary(), [launchDiary]);
 
-  return { state, launchDiary };
+  return launchDiary;
 }

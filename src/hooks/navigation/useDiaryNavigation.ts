@@ -6,6 +6,7 @@ import { BackHandler } from 'react-native';
 import { selectedDateAtom, todayAtom } from '@/atoms/dates';
 import { pageHistoryAtom } from '@/atoms/pageHistory';
 import { useConfirmSaved } from '@/hooks/autosave/useConfirmSaved';
+import { useWaitUntilUncovered } from '@/hooks/lock/useWaitUntilUncovered';
 import { type Page, PAGE_TABS, type StackNavigation, type StackParams } from '@/lib/routes';
 import type { CalendarEntry } from '@/lib/summaries';
 import { clampDate, type DateRange } from '@/utils/dates';
@@ -34,6 +35,7 @@ export function useDiaryNavigation(): DiaryNavigation {
   const navigation = useNavigation<StackNavigation>();
   const atomStore = useStore();
   const confirmSaved = useConfirmSaved();
+  const waitUntilUncovered = useWaitUntilUncovered();
 
   return useMemo(() => {
     function showPage(page: Page, history: Page[]): void {
@@ -49,9 +51,10 @@ export function useDiaryNavigation(): DiaryNavigation {
     }
 
     const openScreen: DiaryNavigation['openScreen'] = async (name, params) => {
+      if (!(await confirmSaved())) return;
+      await waitUntilUncovered();
       // On the second press of a double tap, this screen has already lost the focus.
-      if ((await confirmSaved()) && navigation.isFocused())
-        navigation.dispatch(StackActions.push(name, params));
+      if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
     };
 
     return {
@@ -87,5 +90,5 @@ export function useDiaryNavigation(): DiaryNavigation {
         if (navigation.isFocused()) navigation.goBack();
       },
     };
-  }, [navigation, atomStore, confirmSaved]);
+  }, [navigation, atomStore, confirmSaved, waitUntilUncovered]);
 }

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { Image } from 'react-native';
+
+import iconAsset from '../../../assets/rounded-icon.png';
+
+export function AppIcon(): ReactNode {
+  return (
+    <Image
+      alt="Dayfolio"
+      role="img"
+      source={iconAsset}
+      fadeDuration={0}
+      style={{ width: 96, height: 96 }}
+    />
+  );
+}
