@@ -17,6 +17,7 @@ import { RestoreBackupModal } from '../modals/RestoreBackupModal';
 import { ScheduleModal } from '../modals/ScheduleModal';
 import { MeetingPage } from '../pages/MeetingPage';
 import { NotePage } from '../pages/NotePage';
+import { SearchPage } from '../pages/SearchPage';
 import { SettingsPage } from '../pages/SettingsPage';
 import { TabNavigator } from './TabNavigator';
 
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Meeting" component={MeetingPage} />
         <Stack.Screen name="Note" component={NotePage} />
+        <Stack.Screen name="Search" component={SearchPage} />
         <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Screen
           name="ImageViewer"

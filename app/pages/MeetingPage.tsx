@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { RecordFallback } from '@/components/feedback/RecordFallback';
 import { MeetingEditor } from '@/components/meeting/MeetingEditor';
-import { useEditorQuery } from '@/hooks/data/useDiaryQuery';
+import { useDiaryQuery, useEditorQuery } from '@/hooks/data/useDiaryQuery';
 import type { StackScreenProps } from '@/lib/routes';
 import { listActionItems } from '@/storage/actionItems';
+import { getMeetingHistory } from '@/storage/followUps';
 import { MEETINGS } from '@/storage/meetings';
 import { getRecord } from '@/storage/records';
 import { createBlankMeeting } from '@/utils/newRecords';
@@ -21,6 +22,18 @@ export function MeetingPage({ route }: StackScreenProps<'Meeting'>): ReactNode {
     return meeting && { meeting, actionItems };
   });
 
-  if (!data) return <RecordFallback recordName="meeting" isLoading={data === undefined} />;
-  return <MeetingEditor {...data} isNew={newMeetingDate !== undefined} initialSection={section} />;
+  const history = useDiaryQuery(['meetingHistory', meetingId], (executor) =>
+    getMeetingHistory(executor, meetingId),
+  );
+
+  if (!data || history === undefined)
+    return <RecordFallback recordName="meeting" isLoading={data !== null} />;
+  return (
+    <MeetingEditor
+      {...data}
+      history={history}
+      isNew={newMeetingDate !== undefined}
+      initialSection={section}
+    />
+  );
 }

@@ -1,16 +1,17 @@
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { todayAtom } from '@/atoms/dates';
 import { ActionList } from '@/components/actions/ActionList';
 import { PageSegments } from '@/components/headers/PageSegments';
 import { TabHeader } from '@/components/headers/TabHeader';
-import { createAddAction } from '@/components/layout/FloatingActions';
+import { createAddAction, type FloatingAction } from '@/components/layout/FloatingActions';
 import { Screen } from '@/components/layout/Screen';
 import { MeetingList } from '@/components/meeting/MeetingList';
 import { type MeetingCounts, useMeetingCounts } from '@/hooks/meeting/useMeetingCounts';
 import { useDiaryNavigation } from '@/hooks/navigation/useDiaryNavigation';
 import type { Page, TabProps } from '@/lib/routes';
+import type { ActionStatus } from '@/storage/actionItemLists';
 import { formatCount, formatNumber, joinDetails } from '@/utils/text';
 
 function formatSubtitle(
@@ -28,18 +29,33 @@ export function MeetingsTab({ route }: TabProps): ReactNode {
   const { openNewMeeting } = useDiaryNavigation();
   const today = useAtomValue(todayAtom);
   const counts = useMeetingCounts(today);
+  const [actionStatus, setActionStatus] = useState<ActionStatus>('open');
 
   const { page } = route.params;
   const openActionCount = counts?.openActionCount ?? 0;
+  const statusAction: FloatingAction =
+    actionStatus === 'open'
+      ? {
+          label: 'Show completed',
+          icon: 'checkmark-circle-outline',
+          color: 'textSecondary',
+          onPress: () => setActionStatus('completed'),
+        }
+      : {
+          label: 'Show open',
+          icon: 'ellipse-outline',
+          color: 'accent',
+          onPress: () => setActionStatus('open'),
+        };
 
   return (
     <Screen
       header={<TabHeader title="Meetings" subtitle={counts && formatSubtitle(page, counts)} />}
-      actions={
+      actions={[
         page === 'meetings'
-          ? [createAddAction('Meeting', 'meetingText', () => openNewMeeting(today))]
-          : undefined
-      }
+          ? createAddAction('Meeting', 'meetingText', () => openNewMeeting(today))
+          : statusAction,
+      ]}
     >
       <PageSegments
         page={page}
@@ -54,7 +70,7 @@ export function MeetingsTab({ route }: TabProps): ReactNode {
           },
         ]}
       />
-      {page === 'meetings' ? <MeetingList /> : <ActionList />}
+      {page === 'meetings' ? <MeetingList /> : <ActionList status={actionStatus} />}
     </Screen>
   );
 }

@@ -7,8 +7,8 @@ import { openPreview } from '../../test/e2e/preview';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_TIMEOUT_MS = 450;
 
-/** The app's log of a simulated failure, and a notice about a prop that only the browser deprecates. */
-const EXPECTED_WARNING = /simulated|props\.pointerEvents is deprecated/;
+/** The app's log of a failure that a scene causes, and a notice about a prop that only the browser deprecates. */
+const EXPECTED_WARNING = /^\[Dayfolio\]|simulated|props\.pointerEvents is deprecated/;
 
 type Capture = (imageName: string) => Promise<void>;
 

@@ -3,6 +3,8 @@ import { concatBytes, equalBytes } from '@noble/ciphers/utils.js';
 
 import { AUTH_TAG_BYTES, type CryptoService } from '@/services/crypto';
 
+import { waitForSimulatedWork } from '../simulator';
+
 const BLOCK_BYTES = 16;
 const FIRST_DATA_COUNTER = 2;
 
@@ -42,6 +44,7 @@ function createGcmStream(
 export const browserCrypto: CryptoService = {
   getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
   deriveKey: async (password, salt, iterations) => {
+    await waitForSimulatedWork();
     const passwordKey = await crypto.subtle.importKey('raw', password.slice(), 'PBKDF2', false, [
       'deriveBits',
     ]);

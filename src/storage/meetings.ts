@@ -6,12 +6,28 @@ import { isBlank } from '@/utils/text';
 import { countActionItems } from './actionItems';
 import { countAttachments, deleteOwnerAttachments } from './attachments';
 import { deleteRecords, getRecord, type Table } from './records';
+import { deleteRuleIfUnused } from './recurrenceRules';
 import type { SearchEntry } from './searchEntries';
 
 function buildMeetingEntries(meeting: Meeting): SearchEntry[] {
-  const { id: recordId, date, title, participants, location, notes } = meeting;
+  const {
+    id: recordId,
+    date,
+    recurrenceRuleId: seriesId,
+    title,
+    participants,
+    location,
+    notes,
+  } = meeting;
   return [
-    { recordId, date, kind: 'meeting', title, body: [participants, location, notes].join('\n') },
+    {
+      recordId,
+      date,
+      kind: 'meeting',
+      seriesId,
+      title,
+      body: [participants, location, notes].join('\n'),
+    },
     ...meeting.agenda.map((body, itemIndex): SearchEntry => ({
       recordId,
       date,
@@ -40,7 +56,16 @@ export const MEETINGS: Table<Meeting> = {
 
 /** Returns the names of the image files to delete after the transaction commits. */
 export async function deleteMeeting(executor: SqlExecutor, meetingId: string): Promise<string[]> {
+  const meeting = await getRecord(executor, MEETINGS, meetingId);
+  if (meeting === null) return [];
+
+  // A follow-up keeps its link to the rest of the chain.
+  await executor.writeRows(
+    'UPDATE meetings SET previousMeetingId = ? WHERE previousMeetingId = ?',
+    [meeting.previousMeetingId, meetingId],
+  );
   await deleteRecords(executor, MEETINGS, [meetingId]);
+  await deleteRuleIfUnused(executor, meeting.recurrenceRuleId);
   return deleteOwnerAttachments(executor, { ownerType: 'meeting', ownerId: meetingId });
 }
 

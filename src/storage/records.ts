@@ -1,14 +1,10 @@
 import type * as z from 'zod';
 
+import type { SearchKind } from '@/lib/search';
 import type { SqlExecutor } from '@/services/store';
 import { getTimestamp } from '@/utils/clock';
 
-import {
-  deleteSearchEntries,
-  insertSearchEntries,
-  type SearchEntry,
-  type SearchKind,
-} from './searchEntries';
+import { deleteSearchEntries, insertSearchEntries, type SearchEntry } from './searchEntries';
 import { encodeValue, insertRows, readRecords, updateRows } from './sql';
 
 export type StoredRecord = { id: string };

@@ -12,10 +12,11 @@ export const SCHEDULES: Table<Schedule> = {
   search: {
     kinds: ['schedule'],
     buildEntries: (schedules) =>
-      schedules.map(({ id, date, title, memo }) => ({
+      schedules.map(({ id, date, title, memo, recurrenceRuleId }) => ({
         recordId: id,
         kind: 'schedule',
         date,
+        seriesId: recurrenceRuleId,
         title,
         body: memo,
       })),

@@ -1,3 +1,4 @@
+import type { SearchKind } from '@/lib/search';
 import type { SqlExecutor } from '@/services/store';
 import { normalizeSearchText, parseSearchTerms } from '@/utils/searchText';
 import { truncateText } from '@/utils/text';
@@ -8,9 +9,6 @@ import { insertRows } from './sql';
 const MAX_TERM_COUNT = 200;
 const MAX_TERM_LENGTH = 5_000;
 
-export type SearchKind =
-  'schedule' | 'meeting' | 'agenda' | 'decision' | 'action' | 'plan' | 'memo' | 'note';
-
 /** One searchable part of a record, before normalization. */
 export type SearchEntry = {
   recordId: string;
@@ -18,6 +16,8 @@ export type SearchEntry = {
   /** The index of an agenda item or decision within its meeting. */
   itemIndex?: number;
   date: string;
+  /** The recurrence rule of a schedule or meeting. */
+  seriesId?: string | null;
   title?: string;
   body: string;
 };
@@ -26,11 +26,13 @@ export async function insertSearchEntries(
   executor: SqlExecutor,
   entries: SearchEntry[],
 ): Promise<void> {
-  const rows = entries.map(({ recordId, kind, itemIndex = 0, date, title = '', body }) => {
-    const normalizedTitle = normalizeSearchText(title);
-    const text = `${normalizedTitle}\n${normalizeSearchText(body)}`;
-    return { recordId, kind, itemIndex, date, title: normalizedTitle, text };
-  });
+  const rows = entries.map(
+    ({ recordId, kind, itemIndex = 0, date, seriesId = null, title = '', body }) => {
+      const normalizedTitle = normalizeSearchText(title);
+      const text = `${normalizedTitle}\n${normalizeSearchText(body)}`;
+      return { recordId, kind, itemIndex, date, seriesId, title: normalizedTitle, text };
+    },
+  );
   await insertRows(executor, 'searchEntries', rows);
 }
 

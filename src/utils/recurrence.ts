@@ -70,6 +70,11 @@ export function getDefaultRepeatEnd(frequency: Frequency, fromDate: string): str
   return clampDate(addMonths(fromDate, frequency === 'yearly' ? 120 : 12));
 }
 
+/** True if changing `storedRepeat` to `repeat` removes no occurrence. */
+export function isExtension(repeat: Repeat | null, storedRepeat: Repeat): boolean {
+  return repeat?.frequency === storedRepeat.frequency && repeat.endDate >= storedRepeat.endDate;
+}
+
 export function findNearestDate(dates: string[], targetDate: string): string | undefined {
   const distances = dates.map((date) => Math.abs(countDaysBetween(date, targetDate)));
   return dates[distances.indexOf(Math.min(...distances))];

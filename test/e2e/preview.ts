@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 import { TODAY } from '../fixtures/records';
 
@@ -42,4 +42,19 @@ export async function pickValue(page: Page, buttonName: string, value: string) {
 
 export function simulate(page: Page, conditions: Record<string, string>) {
   return page.evaluate((values) => void Object.assign(window.simulator, values), conditions);
+}
+
+export async function chooseFiles(
+  page: Page,
+  buttonName: string,
+  files: Parameters<FileChooser['setFiles']>[0],
+) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, buttonName)]);
+  await chooser.setFiles(files);
+}
+
+/** Returns the path of the file that pressing the button shares. */
+export async function downloadSharedFile(page: Page, buttonName: string) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, buttonName)]);
+  return download.path();
 }

@@ -1,6 +1,9 @@
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
+import { todayAtom } from '@/atoms/dates';
 import { ActionRow } from '@/components/actions/ActionRow';
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { RowButton } from '@/components/buttons/RowButton';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { ThumbnailGrid } from '@/components/images/Thumbnails';
@@ -19,6 +22,7 @@ import { DayEntries } from './DayEntries';
 
 export function DayPage({ date }: { date: string }): ReactNode {
   const { openPage } = useDiaryNavigation();
+  const today = useAtomValue(todayAtom);
   const day = useDayPage(date);
   if (!day) return <LoadingState />;
 
@@ -26,6 +30,7 @@ export function DayPage({ date }: { date: string }): ReactNode {
 
   return (
     <PageScrollView>
+      {date === today && <BackupReminder />}
       <DayEntries date={date} entries={day.entries} />
       {day.dueActionCount > 0 && (
         <Section title="Actions due" detail={formatNumber(day.dueActionCount)}>

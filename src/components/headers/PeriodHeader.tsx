@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/text/Icon';
 import type { Period } from '@/hooks/calendar/usePeriod';
@@ -12,7 +13,7 @@ import { TabHeader } from './TabHeader';
 type PeriodHeaderProps = { period: Period; title: string; subtitle?: string };
 
 export function PeriodHeader({ period, title, subtitle }: PeriodHeaderProps): ReactNode {
-  const { selectDate } = useDiaryNavigation();
+  const { selectDate, openScreen } = useDiaryNavigation();
   const showPicker = useDateTimePicker();
 
   const arrows = [
@@ -43,6 +44,7 @@ export function PeriodHeader({ period, title, subtitle }: PeriodHeaderProps): Re
           </Touchable>
         ))}
       </View>
+      <RoundButton icon="search-outline" label="Search" onPress={() => openScreen('Search')} />
     </TabHeader>
   );
 }

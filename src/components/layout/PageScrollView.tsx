@@ -1,9 +1,22 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+  useRef,
+} from 'react';
 import { Platform, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { useScreenInsets } from '@/hooks/layout/useScreenInsets';
 import { SCREEN_MARGIN_PT } from '@/lib/layout';
+
+export const PageScrollContext = createContext<RefObject<KeyboardAwareScrollViewRef | null> | null>(
+  null,
+);
 
 type PageScrollViewProps = PropsWithChildren<{
   /** The distance to keep between the caret and the keyboard. */
@@ -16,8 +29,10 @@ export function PageScrollView({
 }: PageScrollViewProps): ReactNode {
   const { scrollBottomPadding } = useScreenInsets();
 
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       bottomOffset={caretClearancePt}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
@@ -26,7 +41,7 @@ export function PageScrollView({
         paddingBottom: scrollBottomPadding,
       }}
     >
-      {children}
+      <PageScrollContext value={scrollRef}>{children}</PageScrollContext>
     </KeyboardAwareScrollView>
   );
 }

@@ -11,6 +11,7 @@ import { AppText } from '@/components/text/AppText';
 import { Icon } from '@/components/text/Icon';
 import { useDraftValue } from '@/hooks/autosave/useDraft';
 import type { MeetingHeaderDrafts } from '@/hooks/meeting/useMeetingHeader';
+import type { MeetingSeries } from '@/hooks/meeting/useMeetingSeries';
 import { MAX_LENGTH } from '@/lib/limits';
 import { END_TIME_MESSAGE, TITLE_REQUIRED_MESSAGE } from '@/lib/messages';
 import { isTimeRangeValid } from '@/lib/schemas/fields';
@@ -19,6 +20,7 @@ import { formatDate, formatShortWeekday } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/text';
 import { formatTimeRange } from '@/utils/times';
 
+import { MeetingQuickEntry } from './MeetingQuickEntry';
 import { MeetingTimeForm } from './MeetingTimeForm';
 
 const TEXT_FIELDS = [
@@ -26,9 +28,17 @@ const TEXT_FIELDS = [
   { field: 'location', label: 'Location', icon: 'location-outline' },
 ] as const;
 
-type MeetingHeaderFieldsProps = { drafts: MeetingHeaderDrafts; isNew: boolean };
+type MeetingHeaderFieldsProps = {
+  drafts: MeetingHeaderDrafts;
+  series: MeetingSeries;
+  isNew: boolean;
+};
 
-export function MeetingHeaderFields({ drafts, isNew }: MeetingHeaderFieldsProps): ReactNode {
+export function MeetingHeaderFields({
+  drafts,
+  series,
+  isNew,
+}: MeetingHeaderFieldsProps): ReactNode {
   const today = useAtomValue(todayAtom);
   const date = useDraftValue(drafts.date);
   const times = useDraftValue(drafts.times);
@@ -52,6 +62,7 @@ export function MeetingHeaderFields({ drafts, isNew }: MeetingHeaderFieldsProps)
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         hitSlop={{ top: 10 }}
       />
+      {isNew && <MeetingQuickEntry drafts={drafts} />}
       <Touchable
         aria-label={`Date and time, ${timeSummary}`}
         aria-expanded={isTimeFormOpen}
@@ -63,6 +74,7 @@ export function MeetingHeaderFields({ drafts, isNew }: MeetingHeaderFieldsProps)
         <AppText variant="body" color="textSecondary" className="shrink">
           {timeSummary}
         </AppText>
+        {series.position && <Icon name="repeat" size={17} color="textSecondary" />}
         <Icon
           name={isTimeFormOpen ? 'chevron-up' : 'chevron-down'}
           size={14}
@@ -71,7 +83,7 @@ export function MeetingHeaderFields({ drafts, isNew }: MeetingHeaderFieldsProps)
       </Touchable>
       {isTimeFormOpen && (
         <FadeInView>
-          <MeetingTimeForm drafts={drafts} />
+          <MeetingTimeForm drafts={drafts} series={series} />
         </FadeInView>
       )}
       <FieldError message={isTimeRangeValid(times) ? null : END_TIME_MESSAGE} className="py-1" />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { RowButton } from '@/components/buttons/RowButton';
+import { ThumbnailGrid } from '@/components/images/Thumbnails';
 import { EditableList } from '@/components/lists/EditableList';
-import type { ExpandedSections } from '@/hooks/meeting/useExpandedSections';
-import type { MeetingCapture } from '@/hooks/meeting/useMeetingCapture';
-import type { MeetingContent } from '@/hooks/meeting/useMeetingContent';
+import type { MeetingEditorState } from '@/hooks/meeting/useMeetingEditor';
 import type { ActionItem } from '@/lib/schemas/actionItem';
 import type { Meeting } from '@/lib/schemas/meeting';
 
@@ -14,12 +14,10 @@ import { MeetingNotesField } from './MeetingNotesField';
 type MeetingSectionsProps = {
   meeting: Meeting;
   actionItems: ActionItem[];
-  content: MeetingContent;
-  sections: ExpandedSections;
-  capture: MeetingCapture;
+  editor: MeetingEditorState;
 };
 
-export function formatRowCount(rows: unknown[]): string | undefined {
+function formatRowCount(rows: unknown[]): string | undefined {
   return rows.length > 0 ? String(rows.length) : undefined;
 }
 
@@ -29,13 +27,9 @@ function formatOpenCount(actionItems: ActionItem[]): string | undefined {
   return openCount > 0 ? `${openCount} open` : 'All done';
 }
 
-export function MeetingSections({
-  meeting,
-  actionItems,
-  content,
-  sections,
-  capture: { notesRef, finishCapture },
-}: MeetingSectionsProps): ReactNode {
+export function MeetingSections({ meeting, actionItems, editor }: MeetingSectionsProps): ReactNode {
+  const { content, attachments, sections } = editor;
+  const { notesRef, finishCapture } = editor.capture;
   return (
     <>
       <CollapsibleSection
@@ -69,6 +63,15 @@ export function MeetingSections({
           editor={content.actions}
           participants={meeting.participants}
           onSubmit={finishCapture}
+        />
+      </CollapsibleSection>
+      <CollapsibleSection section="images" sections={sections} detail={formatRowCount(attachments)}>
+        {attachments.length > 0 && <ThumbnailGrid attachments={attachments} />}
+        <RowButton
+          icon="add"
+          color="textTertiary"
+          label="Add an image"
+          onPress={editor.addImages}
         />
       </CollapsibleSection>
     </>

@@ -1,22 +1,22 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { FormRow } from '@/components/form/FormRow';
 import { PickerButton } from '@/components/form/PickerButton';
+import { RepeatRows } from '@/components/form/RepeatRows';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { Icon } from '@/components/text/Icon';
 import { useDraftValue } from '@/hooks/autosave/useDraft';
 import type { MeetingHeaderDrafts } from '@/hooks/meeting/useMeetingHeader';
+import type { MeetingSeries } from '@/hooks/meeting/useMeetingSeries';
 import { isTimeRangeValid } from '@/lib/schemas/fields';
 import { suggestStartTime } from '@/utils/newRecords';
 import { addMinutes, DEFAULT_DURATION_MINUTES } from '@/utils/times';
 
-/** `children` are further rows of the form. */
-export function MeetingTimeForm({
-  drafts,
-  children,
-}: PropsWithChildren<{ drafts: MeetingHeaderDrafts }>): ReactNode {
+type MeetingTimeFormProps = { drafts: MeetingHeaderDrafts; series: MeetingSeries };
+
+export function MeetingTimeForm({ drafts, series }: MeetingTimeFormProps): ReactNode {
   const date = useDraftValue(drafts.date);
   const times = useDraftValue(drafts.times);
 
@@ -63,7 +63,13 @@ export function MeetingTimeForm({
             />
           </FormRow>
         ))}
-        {children}
+        <RepeatRows
+          date={date}
+          repeat={series.position?.rule ?? null}
+          position={series.position}
+          error={series.repeatError}
+          onChange={series.changeRepeat}
+        />
       </RowGroup>
     </View>
   );

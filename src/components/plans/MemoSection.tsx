@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { SaveIndicator } from '@/components/feedback/SaveIndicator';
 import { RuledField } from '@/components/form/RuledField';
 import { Card } from '@/components/layout/Card';
+import { ScrollTarget } from '@/components/layout/ScrollTarget';
 import { Section } from '@/components/layout/Section';
 import { useMemoDraft } from '@/hooks/plans/usePeriodDrafts';
 import { MAX_LENGTH } from '@/lib/limits';
@@ -27,16 +28,18 @@ export function MemoSection({
 }: MemoSectionProps): ReactNode {
   const draft = useMemoDraft(scope, periodKey, text);
   return (
-    <Section title={title} indicator={<SaveIndicator draftKey={draft.key} />}>
-      <Card>
-        <RuledField
-          draft={draft}
-          label={title}
-          placeholder={placeholder}
-          lengthLimit={MAX_LENGTH.periodMemo}
-          lineCount={lineCount}
-        />
-      </Card>
-    </Section>
+    <ScrollTarget targetKey={draft.key}>
+      <Section title={title} indicator={<SaveIndicator draftKey={draft.key} />}>
+        <Card>
+          <RuledField
+            draft={draft}
+            label={title}
+            placeholder={placeholder}
+            lengthLimit={MAX_LENGTH.periodMemo}
+            lineCount={lineCount}
+          />
+        </Card>
+      </Section>
+    </ScrollTarget>
   );
 }

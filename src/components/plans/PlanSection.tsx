@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { todayAtom, weekStartAtom } from '@/atoms/dates';
 import { SaveIndicator } from '@/components/feedback/SaveIndicator';
 import { Card } from '@/components/layout/Card';
+import { ScrollTarget } from '@/components/layout/ScrollTarget';
 import { Section } from '@/components/layout/Section';
 import { usePlanEditor } from '@/hooks/plans/usePeriodDrafts';
 import type { PlanItem, PlanScope } from '@/lib/schemas/planItem';
@@ -23,15 +24,17 @@ export function PlanSection({ title, scope, periodKey, items }: PlanSectionProps
   const offersUnfinishedItems =
     scope !== 'year' && periodKey === getPeriodKey(scope, today, weekStart);
   return (
-    <Section
-      title={title}
-      detail={formatPlanProgress(items)}
-      indicator={<SaveIndicator draftKey={editor.draft.key} />}
-    >
-      <Card>
-        <PlanList editor={editor} />
-        {offersUnfinishedItems && <UnfinishedPlansRow scope={scope} periodKey={periodKey} />}
-      </Card>
-    </Section>
+    <ScrollTarget targetKey={editor.draft.key}>
+      <Section
+        title={title}
+        detail={formatPlanProgress(items)}
+        indicator={<SaveIndicator draftKey={editor.draft.key} />}
+      >
+        <Card>
+          <PlanList editor={editor} />
+          {offersUnfinishedItems && <UnfinishedPlansRow scope={scope} periodKey={periodKey} />}
+        </Card>
+      </Section>
+    </ScrollTarget>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { deleteAttachmentFiles } from '@/attachments/attachmentFiles';
-import { useDiaryWrite } from '@/hooks/data/useDiaryWrite';
+import { type Commit, useDiaryWrite } from '@/hooks/data/useDiaryWrite';
 import { useDiary, useDraftRegistry } from '@/providers/DiaryProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import type { Change } from '@/storage/changes';
@@ -25,6 +25,9 @@ type RecordEditorOptions<Row extends StoredRecord> = {
   deleteIfEmpty: Change;
 };
 
+/** Commits the deletion, and returns the names of the image files to delete. */
+type DeleteRows = (commit: Commit) => Promise<string[]>;
+
 export type RecordEditor<Row> = {
   /** The prefix of the keys of this record's drafts. */
   draftKey: string;
@@ -32,8 +35,8 @@ export type RecordEditor<Row> = {
   ensureStored: Change;
   saveChange: (change: Change) => Promise<void>;
   saveFields: (changes: Partial<Row>) => Promise<void>;
-  /** Closes the screen on success. `deleteRows` returns the names of the image files to delete. */
-  deleteRecord: (deleteRows: Change<string[]>) => Promise<void>;
+  /** Closes the screen on success. */
+  deleteRecord: (deleteRows: DeleteRows) => Promise<void>;
 };
 
 /** The life cycle of a meeting or note in its editor, whose query key is `[table.name, id]`. */
@@ -76,11 +79,11 @@ export function useRecordEditor<Row extends StoredRecord>({
     });
   }
 
-  function deleteRecord(deleteRows: Change<string[]>): Promise<void> {
+  function deleteRecord(deleteRows: DeleteRows): Promise<void> {
     return runWrite(async (commit) => {
       // After this no save is pending, so none can insert the record again.
       await registry.flushDrafts();
-      const fileNames = await commit(deleteRows);
+      const fileNames = await deleteRows(commit);
       lifeCycle.current = 'deleted';
       await registry.discardDrafts(draftKey);
       navigation.goBack();

@@ -1,5 +1,7 @@
 import { type RefObject, useRef } from 'react';
 
+import { useWaitUntilUncovered } from '@/hooks/lock/useWaitUntilUncovered';
+
 import type { ExpandedSections } from './useExpandedSections';
 import type { MeetingContent } from './useMeetingContent';
 
@@ -14,6 +16,8 @@ export type MeetingCapture = {
   startCapture: (section: 'decisions' | 'actions') => void;
   /** Returns to the notes if `rowId` interrupted them, and reports whether it did. */
   finishCapture: (rowId: string) => boolean;
+  /** Runs `task`, then returns to the notes if they had the focus. */
+  interruptNotes: (task: () => Promise<void>) => Promise<void>;
 };
 
 /** Records a decision or an action in the middle of taking notes. */
@@ -21,6 +25,7 @@ export function useMeetingCapture(
   content: MeetingContent,
   sections: ExpandedSections,
 ): MeetingCapture {
+  const waitUntilUncovered = useWaitUntilUncovered();
   const notesRef = useRef<NotesHandle>(null);
   const capturedRowId = useRef<string | null>(null);
 
@@ -38,5 +43,12 @@ export function useMeetingCapture(
     return true;
   }
 
-  return { notesRef, startCapture, finishCapture };
+  async function interruptNotes(task: () => Promise<void>): Promise<void> {
+    const wasTyping = content.notes.isFocused;
+    await task();
+    await waitUntilUncovered();
+    if (wasTyping) notesRef.current?.resumeTyping();
+  }
+
+  return { notesRef, startCapture, finishCapture, interruptNotes };
 }

@@ -1,7 +1,8 @@
 import type { RecordEditor } from '@/hooks/autosave/useRecordEditor';
-import { useConfirmation } from '@/hooks/sheets/useSheet';
+import { useSeriesPrompts } from '@/hooks/series/useSeriesPrompts';
 import type { Meeting } from '@/lib/schemas/meeting';
 import { deleteMeeting } from '@/storage/meetings';
+import { setMeetingRepeat } from '@/storage/series/meetingSeries';
 import { formatCount } from '@/utils/text';
 
 type ContentCounts = { actionCount: number; imageCount: number };
@@ -15,16 +16,21 @@ function describeDeletion({ actionCount, imageCount }: ContentCounts): string {
 export function useMeetingDeletion(
   meeting: Meeting,
   editor: RecordEditor<Meeting>,
-  counts: ContentCounts,
-): () => Promise<void> {
-  const askConfirmation = useConfirmation();
+): (counts: ContentCounts) => Promise<void> {
+  const { askDeleteScope, reportProtected } = useSeriesPrompts('meeting');
 
-  return async () => {
-    const isConfirmed = await askConfirmation({
-      title: 'Delete this meeting?',
-      message: describeDeletion(counts),
-      confirmLabel: 'Delete meeting',
+  return async (counts) => {
+    const scope = await askDeleteScope(meeting.recurrenceRuleId !== null, describeDeletion(counts));
+    if (scope === null) return;
+
+    await editor.deleteRecord(async (commit) => {
+      const { protectedCount, fileNames } = await commit(async (executor) => ({
+        protectedCount:
+          scope === 'following' ? await setMeetingRepeat(executor, meeting.id, null) : 0,
+        fileNames: await deleteMeeting(executor, meeting.id),
+      }));
+      reportProtected(protectedCount);
+      return fileNames;
     });
-    if (isConfirmed) await editor.deleteRecord((executor) => deleteMeeting(executor, meeting.id));
   };
 }

@@ -7,6 +7,7 @@ import { MAX_LENGTH } from '@/lib/limits';
 import { UNTITLED_MEETING_TITLE } from '@/lib/messages';
 import { isTimeRangeValid } from '@/lib/schemas/fields';
 import type { Meeting } from '@/lib/schemas/meeting';
+import { updateNewMeetingHeader } from '@/storage/series/meetingSeries';
 import { isBlank } from '@/utils/text';
 
 export type MeetingTimes = Pick<Meeting, 'start' | 'end'>;
@@ -27,7 +28,7 @@ function getStorableTitle(text: string): string {
 export function useMeetingHeader(
   meeting: Meeting,
   isNew: boolean,
-  { draftKey, saveFields }: RecordEditor<Meeting>,
+  editor: RecordEditor<Meeting>,
 ): MeetingHeaderDrafts {
   // A new meeting shows a blank title field while it is stored as untitled.
   const storedTitle = isNew && meeting.title === UNTITLED_MEETING_TITLE ? '' : meeting.title;
@@ -35,6 +36,14 @@ export function useMeetingHeader(
     () => ({ start: meeting.start, end: meeting.end }),
     [meeting.start, meeting.end],
   );
+
+  const { draftKey } = editor;
+
+  function saveFields(changes: Partial<Meeting>): Promise<void> {
+    return isNew
+      ? editor.saveChange((executor) => updateNewMeetingHeader(executor, meeting.id, changes))
+      : editor.saveFields(changes);
+  }
 
   return {
     title: useDraft(storedTitle, {

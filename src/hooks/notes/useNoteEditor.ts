@@ -45,7 +45,8 @@ export function useNoteEditor(note: Note, isNew: boolean): NoteEditorState {
       message: "Its text and images will be deleted. This can't be undone.",
       confirmLabel: 'Delete note',
     });
-    if (isConfirmed) await deleteRecord((executor) => deleteNote(executor, note.id));
+    if (isConfirmed)
+      await deleteRecord((commit) => commit((executor) => deleteNote(executor, note.id)));
   }
 
   return { draftKey, ensureStored, titleDraft, bodyDraft, dateDraft, confirmAndDelete };

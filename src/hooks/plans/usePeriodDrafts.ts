@@ -11,9 +11,9 @@ import { PLAN_ITEMS } from '@/storage/planItems';
 import { saveListChanges } from '@/storage/records';
 import { generateId } from '@/utils/ids';
 
-/** Returns the prefix shared by the draft keys of one period's plan and memos. */
-export function getPeriodDraftKey(periodKey: string): string {
-  return `periods/${periodKey}/`;
+/** Without `parts`, returns the prefix shared by the draft keys of one period's plan and memos. */
+export function getPeriodDraftKey(periodKey: string, ...parts: string[]): string {
+  return `periods/${periodKey}/${parts.join('/')}`;
 }
 
 export function usePlanEditor(
@@ -23,7 +23,7 @@ export function usePlanEditor(
 ): ListEditor<PlanItem> {
   const commit = useAutosaveCommit([PLAN_ITEMS.name, scope]);
   return useListEditor(storedItems, {
-    key: `${getPeriodDraftKey(periodKey)}${scope}/plan`,
+    key: getPeriodDraftKey(periodKey, scope, 'plan'),
     limits: { maxLength: MAX_LENGTH.planText },
     createRow: (text) => ({ id: generateId(), scope, periodKey, text, done: false, order: 0 }),
     save: (items, savedItems) =>
@@ -38,7 +38,7 @@ export function useMemoDraft(
 ): Draft<string> {
   const commit = useAutosaveCommit([PERIOD_MEMOS.name, scope]);
   return useTextDraft(storedText, {
-    key: `${getPeriodDraftKey(periodKey)}${scope}/memo`,
+    key: getPeriodDraftKey(periodKey, scope, 'memo'),
     maxLength: MAX_LENGTH.periodMemo,
     save: (text) => commit((executor) => savePeriodMemo(executor, scope, periodKey, text)),
   });

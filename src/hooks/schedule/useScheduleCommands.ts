@@ -14,6 +14,7 @@ import {
   updateScheduleAndFollowing,
 } from '@/storage/series/scheduleSeries';
 import { endSeriesBefore } from '@/storage/series/series';
+import { isExtension } from '@/utils/recurrence';
 
 import type { ScheduleFormSource, ScheduleFormState } from './useScheduleForm';
 
@@ -70,9 +71,9 @@ export function useScheduleCommands(
     hasNewRepeat,
   }: ScheduleFormState): Promise<SeriesScope | null> {
     if (position === null) return 'following';
-    const { frequency, endDate } = position.rule;
-    const isExtension = repeat?.frequency === frequency && repeat.endDate >= endDate;
-    return isExtension && !form.formState.isDirty ? 'following' : askEditScope(hasNewRepeat);
+    return isExtension(repeat, position.rule) && !form.formState.isDirty
+      ? 'following'
+      : askEditScope(hasNewRepeat);
   }
 
   async function writeForm(commit: Commit): Promise<void> {

@@ -75,6 +75,8 @@ export const CREATE_TABLES: string[] = [
   ) STRICT`,
   'CREATE INDEX actionItemsByMeeting ON actionItems (meetingId, done)',
   'CREATE INDEX openActionItemsByDue ON actionItems (due) WHERE done = 0',
+  'CREATE INDEX doneActionItemsByTime ON actionItems (doneAt) WHERE done = 1',
+  'CREATE INDEX doneActionItemsByOwner ON actionItems (owner) WHERE done = 1',
 
   `CREATE TABLE planItems (
     id TEXT PRIMARY KEY,
@@ -123,11 +125,13 @@ export const CREATE_TABLES: string[] = [
     kind TEXT NOT NULL,
     itemIndex INTEGER NOT NULL,
     date TEXT NOT NULL,
+    seriesId TEXT,
     title TEXT NOT NULL,
     text TEXT NOT NULL,
     PRIMARY KEY (recordId, kind, itemIndex)
   ) STRICT`,
   'CREATE INDEX searchEntriesByDate ON searchEntries (date, kind)',
+  'CREATE INDEX searchEntriesBySeries ON searchEntries (seriesId, date) WHERE seriesId IS NOT NULL',
 
   // Search text is normalized in TypeScript. Triggers cover the changes that need no new text.
   `CREATE TRIGGER deleteScheduleSearchEntries AFTER DELETE ON schedules BEGIN

@@ -14,7 +14,13 @@ import { addDays, countDaysBetween } from '@/utils/dates';
 import { generateId } from '@/utils/ids';
 import { findNearestDate, listOccurrenceDates, type Repeat } from '@/utils/recurrence';
 
-export type Occurrence = { id: string; date: string; recurrenceRuleId: string | null };
+export type Occurrence = {
+  id: string;
+  date: string;
+  title: string;
+  start: string | null;
+  recurrenceRuleId: string | null;
+};
 
 /** What differs between a series of schedules and a series of meetings. */
 export type SeriesKind<Row extends Occurrence> = {
@@ -98,11 +104,13 @@ async function generateOccurrences<Row extends Occurrence>(
   }: { rule: RecurrenceRule; fromDate: string; skippedDates?: string[] },
 ): Promise<void> {
   const dates = listOccurrenceDates(rule, fromDate);
-  const takenDates = new Set([
-    template.date,
-    ...skippedDates,
-    ...(await listOtherDates(executor, kind, template)),
-  ]);
+  // A record with the same title and time is that day's occurrence, entered by hand or as a follow-up.
+  const takenRows = await executor.readRows<{ date: string }>(
+    `SELECT date FROM ${kind.table.name} WHERE date BETWEEN ? AND ?
+     AND (recurrenceRuleId = ? OR (recurrenceRuleId IS NULL AND title = ? AND start IS ?))`,
+    [fromDate, rule.endDate, rule.id, template.title, template.start],
+  );
+  const takenDates = new Set([...skippedDates, ...takenRows.map((row) => row.date)]);
   await updateRecord(executor, RECURRENCE_RULES, rule.id, {
     ...rule,
     endDate: dates[MAX_OCCURRENCE_COUNT - 1] ?? rule.endDate,
