@@ -3,7 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { findChromium, PREVIEW_PORT, PREVIEW_URL } from './dev/scripts/browser';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  testDir: 'test',
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },

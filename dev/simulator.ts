@@ -27,9 +27,3 @@ export const simulator = {
 export async function waitForSimulatedWork(): Promise<void> {
   while (simulator.slowWork === 'paused') await new Promise((resolve) => setTimeout(resolve, 50));
 }
-
-declare global {
-  interface Window {
-    simulator: typeof simulator;
-  }
-}

@@ -5,8 +5,8 @@ import { parseSearchTerms } from '@/utils/searchText';
 
 import { buildMatchCondition } from './searchEntries';
 
-/** Wide, because normalization changes lengths and the offset of a match is only an estimate. */
-const EXCERPT_LENGTH = 1_000;
+/** The text to keep on each side of a match, beyond the shift that normalization causes. */
+const CONTEXT_LENGTH = 300;
 
 export type SearchCriteria = { query: string; kinds: readonly SearchKind[]; today: string };
 
@@ -46,8 +46,8 @@ export function listSearchPage(
   return executor.readRows(
     `WITH page AS MATERIALIZED (
        SELECT rowid AS entryId, recordId, kind, itemIndex, date, seriesId,
-         (SELECT coalesce(MAX(instr(text, value)), 0) FROM json_each(?1)) / (length(text) + 1.0)
-           AS matchPosition
+         (SELECT coalesce(MAX(instr(text, value)), 0) FROM json_each(?1)) AS matchOffset,
+         length(text) AS normalizedLength
        FROM searchEntries AS entry INDEXED BY searchEntriesByDate
        WHERE instr(?2, kind) AND ${textMatch.sql} AND (seriesId IS NULL OR NOT EXISTS (
          SELECT 1 FROM searchEntries AS nearer
@@ -58,10 +58,11 @@ export function listSearchPage(
      ), sources AS MATERIALIZED (${SELECT_SOURCES})
      SELECT recordId || kind || itemIndex AS id, kind, targetId AS recordId, date, title,
        owner, scope, periodKey, start,
-       substr(body, max(1, matchPosition * length(body) - ${EXCERPT_LENGTH / 2}), ${EXCERPT_LENGTH}) AS excerpt,
+       substr(body, max(1, matchOffset - margin), 2 * margin) AS excerpt,
        iif(kind = 'note', substr(body, 1, 200), NULL) AS bodyStart,
        (SELECT frequency FROM recurrenceRules WHERE id = seriesId) AS frequency
-     FROM sources ORDER BY date DESC, kind DESC, entryId DESC`,
+     FROM (SELECT *, abs(normalizedLength - length(body)) + ${CONTEXT_LENGTH} AS margin FROM sources)
+     ORDER BY date DESC, kind DESC, entryId DESC`,
     [
       JSON.stringify(parseSearchTerms(query)),
       kinds.join(),

@@ -11,6 +11,9 @@ const PARSER = new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('en
 /** In a work diary, "at 3" means the afternoon. */
 const LAST_IMPLIED_AFTERNOON_HOUR = 6;
 
+const DAY_AND_MONTH_AFTER_TIME =
+  /((?:[ap]m|:\d\d)\s*(?:[-–]|to)\s*)(\d{1,2}) ((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*)/i;
+
 type ParsedComponents = ParsedResult['start'];
 
 export type QuickEntry = {
@@ -53,8 +56,10 @@ export function parseQuickEntry(
   today: string,
   currentDate: string,
 ): QuickEntry | null {
+  // chrono reads the 21 of "9am - 21 April" as an hour. Swapping the two keeps every offset.
+  const parserInput = text.replace(DAY_AND_MONTH_AFTER_TIME, '$1$3 $2');
   const results = PARSER.parse(
-    text,
+    parserInput,
     { instant: new Date(`${today}T00:00:00Z`), timezone: 0 },
     { forwardDate: true },
   )
@@ -73,10 +78,7 @@ export function parseQuickEntry(
   const date = dateResult ? readDate(dateResult.start) : currentDate;
   const start = readTime(timeResult?.start, timeResult?.text ?? '');
   const end = readTime(timeResult?.end, timeResult?.text ?? '');
-  const dayCount =
-    dateResult?.end && dateResult !== timeResult
-      ? countDaysBetween(date, readDate(dateResult.end))
-      : 0;
+  const dayCount = dateResult?.end ? countDaysBetween(date, readDate(dateResult.end)) : 0;
   const isOvernight = start !== null && end !== null && end <= start;
   const lastDate = addDays(date, Math.max(dayCount, Number(isOvernight)));
 

@@ -91,3 +91,25 @@ test('pressing an action opens its meeting with Action items expanded', async ()
 
   expect(getControl('Action items')).toBeExpanded();
 });
+
+test('the owner filter ignores case and surrounding spaces', async () => {
+  await openActionList(
+    ['Mina', 'mina ', 'Omar'].map((owner, index) =>
+      buildActionItem({ owner, text: `Action ${index}` }),
+    ),
+  );
+
+  await press('Mina', 'radio');
+
+  expect(listControlNames(/./, 'checkbox')).toEqual(['Action 0', 'Action 1']);
+});
+
+test('a completed action can be reviewed and unticked', async () => {
+  await openActionList([buildActionItem({ done: true, doneAt: '2027-03-05T12:00:00.000Z' })]);
+  await press('Show completed');
+
+  await press('Book the legal review', 'checkbox');
+  await press('Show open');
+
+  expect(getControl('Book the legal review', 'checkbox')).not.toBeChecked();
+});

@@ -1,5 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
 
+import type { DiaryRecords } from '../../dev/sampleData/diaryRecords';
 import { TODAY } from '../fixtures/records';
 
 /** Opens the preview with its clock running from 10:12 on `TODAY`. */
@@ -57,4 +58,10 @@ export async function chooseFiles(
 export async function downloadSharedFile(page: Page, buttonName: string) {
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, buttonName)]);
   return download.path();
+}
+
+/** Adds records to the open diary and launches the app again. */
+export async function insertPreviewRecords(page: Page, records: DiaryRecords) {
+  await page.evaluate((diaryRecords) => window.insertDiaryRecords(diaryRecords), records);
+  await page.reload();
 }

@@ -15,3 +15,5 @@ export const weekStartArbitrary = fc.constantFrom('mon', 'sun');
 export const frequencyArbitrary = fc.constantFrom(...recurrenceRuleSchema.shape.frequency.options);
 
 export const unicodeTextArbitrary = fc.string({ unit: 'binary', maxLength: 200, size: 'max' });
+
+export const byteArbitrary = fc.nat(255);

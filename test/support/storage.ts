@@ -4,7 +4,9 @@ import { migrateStore } from '@/storage/migrations/migrate';
 import { readRecords } from '@/storage/sql';
 
 import { type DiaryRecords, insertDiaryRecords } from '../../dev/sampleData/diaryRecords';
+import { createFakeImages } from '../fakes/fakeImages';
 import { createInMemorySqlEngine } from '../fakes/inMemorySqlEngine';
+import { nodeCrypto } from '../fakes/nodeCrypto';
 import { createNodeFileSystem } from '../fakes/nodeFileSystem';
 
 export function readTable(store: Store, tableName: string) {
@@ -19,8 +21,11 @@ export async function createInMemoryStore(records: DiaryRecords = {}) {
 }
 
 export function createStorageServices() {
+  const fileSystem = createNodeFileSystem();
   return {
+    crypto: nodeCrypto,
     database: createDatabaseService(createInMemorySqlEngine()),
-    fileSystem: createNodeFileSystem(),
+    fileSystem,
+    images: createFakeImages(fileSystem),
   };
 }

@@ -4,16 +4,15 @@ import { Pressable, type TextInput, View } from 'react-native';
 import type { ListEditor } from '@/autosave/ListEditor';
 import { getRowError, type ListRow } from '@/autosave/listRows';
 import { Checkbox } from '@/components/buttons/Checkbox';
-import { Touchable } from '@/components/buttons/Touchable';
 import { AppTextInput } from '@/components/form/AppTextInput';
 import { FieldError } from '@/components/form/FieldError';
 import { AppText } from '@/components/text/AppText';
-import { Icon } from '@/components/text/Icon';
 import { useDraftSelector } from '@/hooks/autosave/useDraft';
 import { type RowFocus, useRowFocus } from '@/hooks/autosave/useRowFocus';
-import { useRowMenu } from '@/hooks/autosave/useRowMenu';
 import { useUndoableEdit } from '@/hooks/autosave/useUndoableEdit';
 import { isBlank } from '@/utils/text';
+
+import { RowMenuButton } from './RowMenuButton';
 
 export type SharedRowProps<Row extends ListRow> = {
   editor: ListEditor<Row>;
@@ -40,7 +39,7 @@ export function EditableRow<Row extends ListRow>({
   const row = useDraftSelector(editor.draft, () => editor.getRow(rowId));
   const error = useDraftSelector(editor.draft, (rows) => getRowError(rows, rowId, editor.limits));
   const focus = useRowFocus(editor, rowId);
-  const showMenu = useRowMenu(editor, rowId, rowName);
+
   const editText = useUndoableEdit(
     () => editor.getRow(rowId)?.text ?? '',
     (text) => editor.setRowText(rowId, text),
@@ -106,13 +105,12 @@ export function EditableRow<Row extends ListRow>({
           onBlur={focus.onBlur}
         />
         {focus.isEditing && (
-          <Touchable
-            aria-label={`${label} options`}
-            className="h-[46px] w-11 items-center justify-center"
-            onPress={showMenu}
-          >
-            <Icon name="ellipsis-horizontal" color="textSecondary" />
-          </Touchable>
+          <RowMenuButton
+            editor={editor}
+            rowId={rowId}
+            rowName={rowName}
+            label={`${label} options`}
+          />
         )}
       </View>
       <FieldError message={error} className="pb-2.5 pl-[50px] pr-3.5" />

@@ -6,7 +6,8 @@ import iconAsset from '../../../assets/rounded-icon.png';
 export function AppIcon(): ReactNode {
   return (
     <Image
-      alt="Dayfolio"
+      accessible
+      aria-label="Dayfolio"
       role="img"
       source={iconAsset}
       fadeDuration={0}

@@ -65,15 +65,17 @@ export function useExportSteps(): ExportSteps {
       });
       return chosenSections && sections.filter((section) => chosenSections.includes(section));
     },
-    sharePdf: async (fileName, buildHtml) => {
-      const uri = await runWithProgress(async (reportProgress) => {
-        const html = await buildHtml(reportProgress);
-        reportProgress('Creating PDF');
-        return printPdf(services, html, fileName);
-      });
-      // The share sheet previews the file, and would appear above the lock screen.
-      await waitUntilUncovered();
-      await runSystemScreen(() => services.sharing.shareFile(uri, 'pdf'));
-    },
+    // It has its own Retry, which keeps the chosen sections.
+    sharePdf: (fileName, buildHtml) =>
+      runExport(async () => {
+        const uri = await runWithProgress(async (reportProgress) => {
+          const html = await buildHtml(reportProgress);
+          reportProgress('Creating PDF');
+          return printPdf(services, html, fileName);
+        });
+        // The share sheet previews the file, and would appear above the lock screen.
+        await waitUntilUncovered();
+        await runSystemScreen(() => services.sharing.shareFile(uri, 'pdf'));
+      }),
   };
 }
