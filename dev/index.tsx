@@ -3,22 +3,11 @@ import './preview.css';
 
 import { registerRootComponent } from 'expo';
 
-import { openDiary } from '@/storage/generations';
-
-import { App } from '../app/App';
 import { createPreviewServices } from './createPreviewServices';
 import { PhoneFrame } from './PhoneFrame';
-import { type DiaryRecords, insertDiaryRecords } from './sampleData/diaryRecords';
+import { PreviewApp } from './PreviewApp';
 import { seedDiary } from './sampleData/seedDiary';
 import { simulator } from './simulator';
-
-declare global {
-  /** What browser tests and the phone frame can reach. */
-  interface Window {
-    simulator: typeof simulator;
-    insertDiaryRecords(records: DiaryRecords): Promise<void>;
-  }
-}
 
 const MAX_PHONE_WIDTH_PX = 600;
 
@@ -35,16 +24,14 @@ async function startApp(): Promise<void> {
   await seedDiary(services, diaryName, parameters);
 
   // Any condition of the simulator can be set from the URL, such as ?storage=failReads.
-  window.simulator = Object.assign(simulator, Object.fromEntries(parameters));
-  window.insertDiaryRecords = async (records) =>
-    insertDiaryRecords((await openDiary(services)).store, records);
+  Object.assign(simulator, Object.fromEntries(parameters));
+
   document.addEventListener('mousedown', keepInputFocus, true);
   document.addEventListener('visibilitychange', () =>
     simulator.setAppStatus(document.hidden ? 'background' : 'active'),
   );
 
-  performance.mark('launch');
-  registerRootComponent(() => <App services={services} />);
+  registerRootComponent(() => <PreviewApp services={services} />);
 }
 
 if (window.innerWidth > MAX_PHONE_WIDTH_PX) registerRootComponent(PhoneFrame);

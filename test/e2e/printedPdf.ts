@@ -5,10 +5,8 @@ import { getDocumentProxy } from 'unpdf';
 
 import { downloadSharedFile } from './preview';
 
-/** Presses Share PDF, prints the app's HTML in Chromium, and reads the pages of the PDF back. */
-export async function printSharedPdf(page: Page) {
-  const html = fs.readFileSync(await downloadSharedFile(page, 'Share PDF'), 'utf8');
-  const printPage = await page.context().newPage();
+/** Prints `html` in Chromium and reads the pages of the PDF back. */
+export async function printHtml(printPage: Page, html: string) {
   await printPage.setContent(html);
   const pdfBytes = await printPage.pdf({
     preferCSSPageSize: true,
@@ -38,4 +36,10 @@ export async function printSharedPdf(page: Page) {
       };
     }),
   );
+}
+
+/** Presses Share PDF and prints the HTML that the app hands to the print service. */
+export async function printSharedPdf(page: Page) {
+  const html = fs.readFileSync(await downloadSharedFile(page, 'Share PDF'), 'utf8');
+  return printHtml(await page.context().newPage(), html);
 }

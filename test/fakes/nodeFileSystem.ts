@@ -7,18 +7,20 @@ import type { FileSystemService } from '@/services/fileSystem';
 import { generateId } from '@/utils/ids';
 import { joinUri } from '@/utils/uris';
 
+function createTemporaryDirectory() {
+  return fs.mkdtempSync(path.join(process.env.TEST_FILES_DIRECTORY ?? os.tmpdir(), 'dayfolio-'));
+}
+
 /**
- * Real files in a new temporary directory. The calls are synchronous, as most are on the phone,
+ * Real files under `rootDirectory`. The calls are synchronous, as most are on the phone,
  * so they also complete under fake timers.
  */
-export function createNodeFileSystem(): FileSystemService {
-  const rootDirectory = fs.mkdtempSync(
-    path.join(process.env.TEST_FILES_DIRECTORY ?? os.tmpdir(), 'dayfolio-'),
-  );
-
+export function createNodeFileSystem(
+  rootDirectory = createTemporaryDirectory(),
+): FileSystemService {
   function createRootChild(name: string) {
     const directory = path.join(rootDirectory, name);
-    fs.mkdirSync(directory);
+    fs.mkdirSync(directory, { recursive: true });
     return `${pathToFileURL(directory).href}/`;
   }
 
