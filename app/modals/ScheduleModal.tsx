@@ -6,8 +6,8 @@ import { useEditorQuery } from '@/hooks/data/useDiaryQuery';
 import type { StackScreenProps } from '@/lib/routes';
 import { getRecord } from '@/storage/records';
 import { SCHEDULES } from '@/storage/schedules';
+import { getSeriesPosition } from '@/storage/series/occurrences';
 import { SCHEDULE_SERIES } from '@/storage/series/scheduleSeries';
-import { getSeriesPosition } from '@/storage/series/series';
 import { createBlankSchedule } from '@/utils/newRecords';
 
 export function ScheduleModal({ route }: StackScreenProps<'Schedule'>): ReactNode {

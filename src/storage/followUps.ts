@@ -4,17 +4,11 @@ import type { SqlExecutor } from '@/services/store';
 import { addDays, clampDate } from '@/utils/dates';
 
 import { SELECT_ACTION_SUMMARIES } from './actionItemLists';
-import { MEETINGS } from './meetings';
+import { MEETINGS, PREVIOUS_MEETING_ID } from './meetings';
 import { getRecord, insertRecords } from './records';
 import { MEETING_SERIES } from './series/meetingSeries';
-import { listFollowing } from './series/series';
+import { listFollowing } from './series/occurrences';
 import { readIds, readRecords } from './sql';
-
-/** The meeting before `later`: the one that it links to, or else its previous occurrence. */
-const PREVIOUS_MEETING_ID = `coalesce(later.previousMeetingId, (
-  SELECT id FROM meetings WHERE recurrenceRuleId = later.recurrenceRuleId
-    AND (date, rowid) < (later.date, later.rowid)
-  ORDER BY date DESC, rowid DESC LIMIT 1))`;
 
 export type MeetingHistory = {
   previousMeeting: Pick<Meeting, 'id' | 'date' | 'decisions'>;

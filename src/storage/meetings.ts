@@ -54,14 +54,29 @@ export const MEETINGS: Table<Meeting> = {
   },
 };
 
+/** SQL for the meeting before `later`: the one that it links to, or else its previous occurrence. */
+export const PREVIOUS_MEETING_ID = `coalesce(later.previousMeetingId, (
+  SELECT id FROM meetings WHERE recurrenceRuleId = later.recurrenceRuleId
+    AND (date, rowid) < (later.date, later.rowid)
+  ORDER BY date DESC, rowid DESC LIMIT 1))`;
+
+/** Turns the link that a series implies into a stored one, before the meeting leaves the series. */
+export function storePreviousMeetingId(executor: SqlExecutor, meetingId: string): Promise<void> {
+  return executor.writeRows(
+    `UPDATE meetings AS later SET previousMeetingId = ${PREVIOUS_MEETING_ID} WHERE id = ?`,
+    [meetingId],
+  );
+}
+
 /** Returns the names of the image files to delete after the transaction commits. */
 export async function deleteMeeting(executor: SqlExecutor, meetingId: string): Promise<string[]> {
+  await storePreviousMeetingId(executor, meetingId);
   const meeting = await getRecord(executor, MEETINGS, meetingId);
   if (meeting === null) return [];
 
   // A follow-up keeps its link to the rest of the chain.
   await executor.writeRows(
-    'UPDATE meetings SET previousMeetingId = ? WHERE previousMeetingId = ?',
+    'UPDATE meetings SET previousMeetingId = nullif(?, id) WHERE previousMeetingId = ?',
     [meeting.previousMeetingId, meetingId],
   );
   await deleteRecords(executor, MEETINGS, [meetingId]);

@@ -53,6 +53,10 @@ export function isSupportedDate(date: string): boolean {
   return date >= MIN_DATE && date <= MAX_DATE;
 }
 
+export function getLatestDate(date: string, otherDates: string[]): string {
+  return otherDates.reduce((latest, other) => (other > latest ? other : latest), date);
+}
+
 export function clampDate(date: string): string {
   if (date < MIN_DATE) return MIN_DATE;
   return date > MAX_DATE ? MAX_DATE : date;

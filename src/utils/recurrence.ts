@@ -2,6 +2,7 @@ import { FREQUENCY_LABELS } from '@/lib/labels';
 import { MAX_OCCURRENCE_COUNT } from '@/lib/limits';
 import type { Frequency, RecurrenceRule } from '@/lib/schemas/recurrenceRule';
 
+import { findLargestIndex } from './binarySearch';
 import { formatWeekday } from './dateFormat';
 import {
   addDays,
@@ -75,9 +76,17 @@ export function isExtension(repeat: Repeat | null, storedRepeat: Repeat): boolea
   return repeat?.frequency === storedRepeat.frequency && repeat.endDate >= storedRepeat.endDate;
 }
 
+/** `dates` must be in ascending order. */
 export function findNearestDate(dates: string[], targetDate: string): string | undefined {
-  const distances = dates.map((date) => Math.abs(countDaysBetween(date, targetDate)));
-  return dates[distances.indexOf(Math.min(...distances))];
+  const index = findLargestIndex(
+    dates.length - 1,
+    (candidate) => (dates[candidate] ?? '') <= targetDate,
+  );
+  const [earlier, later] = dates.slice(index, index + 2);
+  if (!earlier || !later) return earlier;
+  return countDaysBetween(earlier, targetDate) <= countDaysBetween(targetDate, later)
+    ? earlier
+    : later;
 }
 
 /** Returns the inline message for a repeat that starts or changes at `date`, or null if valid. */

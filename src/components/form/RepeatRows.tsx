@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ChipButton } from '@/components/buttons/ChipButton';
 import { Separator } from '@/components/layout/Separator';
 import { type Frequency, recurrenceRuleSchema } from '@/lib/schemas/recurrenceRule';
-import type { SeriesPosition } from '@/storage/series/series';
+import type { SeriesPosition } from '@/storage/series/occurrences';
 import { describeFrequency, getDefaultRepeatEnd, type Repeat } from '@/utils/recurrence';
 
 import { ChoiceRow } from './ChoiceRow';

@@ -9,7 +9,7 @@ import { ExtendSeriesRow, RepeatRows } from '@/components/form/RepeatRows';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { RowGroup } from '@/components/layout/RowGroup';
 import type { ScheduleFormState } from '@/hooks/schedule/useScheduleForm';
-import type { SeriesPosition } from '@/storage/series/series';
+import type { SeriesPosition } from '@/storage/series/occurrences';
 
 type ScheduleTimeFieldsProps = { formState: ScheduleFormState; position: SeriesPosition | null };
 

@@ -18,7 +18,7 @@ import {
   MEETING_SERIES,
   setMeetingRepeat,
 } from '@/storage/series/meetingSeries';
-import { getSeriesPosition, type SeriesPosition } from '@/storage/series/series';
+import { getSeriesPosition, type SeriesPosition } from '@/storage/series/occurrences';
 import { getRepeatError, isExtension, type Repeat } from '@/utils/recurrence';
 
 export type MeetingSeries = {

@@ -7,13 +7,13 @@ import { useConfirmation } from '@/hooks/sheets/useSheet';
 import type { Schedule } from '@/lib/schemas/schedule';
 import { updateRecord } from '@/storage/records';
 import { SCHEDULES } from '@/storage/schedules';
+import { endSeriesBefore } from '@/storage/series/applyRepeat';
 import {
   deleteSchedule,
   insertSchedule,
   SCHEDULE_SERIES,
   updateScheduleAndFollowing,
 } from '@/storage/series/scheduleSeries';
-import { endSeriesBefore } from '@/storage/series/series';
 import { isExtension } from '@/utils/recurrence';
 
 import type { ScheduleFormSource, ScheduleFormState } from './useScheduleForm';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { type Resolver, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { type Schedule, scheduleSchema } from '@/lib/schemas/schedule';
-import type { SeriesPosition } from '@/storage/series/series';
+import type { SeriesPosition } from '@/storage/series/occurrences';
 import { suggestStartTime } from '@/utils/newRecords';
 import type { QuickEntry } from '@/utils/quickEntry';
 import { getDefaultRepeatEnd, getRepeatError, type Repeat } from '@/utils/recurrence';

@@ -1,13 +1,14 @@
 import type { Meeting } from '@/lib/schemas/meeting';
 import type { SqlExecutor } from '@/services/store';
-import { MEETINGS } from '@/storage/meetings';
+import { MEETINGS, storePreviousMeetingId } from '@/storage/meetings';
 import { getRecord, updateRecord, updateRecords } from '@/storage/records';
 import { readIds } from '@/storage/sql';
 import { generateId } from '@/utils/ids';
 import { createBlankMeeting } from '@/utils/newRecords';
 import { findNearestDate, listOccurrenceDates, type Repeat } from '@/utils/recurrence';
 
-import { applyRepeat, getRule, listFollowing, listOtherDates, type SeriesKind } from './series';
+import { applyRepeat } from './applyRepeat';
+import { getRule, listFollowing, listOtherDates, type SeriesKind } from './occurrences';
 
 function getHeader({
   title,
@@ -27,6 +28,8 @@ export const MEETING_SERIES: SeriesKind<Meeting> = {
     ...getHeader(template),
     recurrenceRuleId: template.recurrenceRuleId,
   }),
+  getMoveChanges: (_meeting, date) => ({ date }),
+  canMoveProtected: false,
   listProtectedIds: (executor, ruleId) =>
     readIds(
       executor,
@@ -44,9 +47,12 @@ export async function findVacatedDate(
   meeting: Meeting,
 ): Promise<string | null> {
   const rule = await getRule(executor, meeting);
-  const seriesDates = rule ? listOccurrenceDates(rule, rule.startDate, Infinity) : [];
-  if (seriesDates.includes(meeting.date)) return null;
+  if (rule === null) return null;
+  const seriesDates = listOccurrenceDates(rule, rule.startDate, Infinity);
   const takenDates = new Set(await listOtherDates(executor, MEETING_SERIES, meeting));
+  // A rule that was restarted at a later occurrence says nothing about the dates before it.
+  const precedesRule = meeting.date < rule.startDate && takenDates.has(rule.startDate);
+  if (precedesRule || seriesDates.includes(meeting.date)) return null;
   return (
     findNearestDate(
       seriesDates.filter((date) => !takenDates.has(date)),
@@ -106,7 +112,7 @@ export async function setMeetingRepeat(
   repeat: Repeat | null,
 ): Promise<number> {
   const meeting = await getRecord(executor, MEETINGS, meetingId);
-  return meeting
-    ? applyRepeat(executor, MEETING_SERIES, { original: meeting, edited: meeting }, repeat)
-    : 0;
+  if (meeting === null) return 0;
+  if (repeat === null) await storePreviousMeetingId(executor, meetingId);
+  return applyRepeat(executor, MEETING_SERIES, { original: meeting, edited: meeting }, repeat);
 }
