@@ -28,6 +28,10 @@ export async function deleteExpiredExports(fileSystem: FileSystemService): Promi
   }
 }
 
+export function deleteAllExports(fileSystem: FileSystemService): Promise<void> {
+  return fileSystem.deleteDirectory(getExportsUri(fileSystem));
+}
+
 /** Returns an unused URI for a file to share, in a new directory named after the current time. */
 export async function createExportUri(
   fileSystem: FileSystemService,

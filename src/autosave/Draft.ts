@@ -33,10 +33,12 @@ export function isUnsaved(status: SaveStatus): boolean {
 export class Draft<Value> {
   readonly key: string;
   value: Value;
+  savedValue: Value;
   status: SaveStatus = 'idle';
   isFocused = false;
 
-  private savedValue: Value;
+  /** A stored value that arrived while there was unsaved input. */
+  private deferredAdoption: { storedValue: Value } | null = null;
   private readonly config: DraftConfig<Value>;
   private readonly listeners = new Set<() => void>();
   private readonly enqueue = createTaskQueue();
@@ -89,9 +91,10 @@ export class Draft<Value> {
     });
   }
 
-  /** Takes a value that was written elsewhere, unless that would replace unsaved input. */
+  /** Takes a value that was written elsewhere, as soon as that replaces no unsaved input. */
   adoptStoredValue(storedValue: Value): void {
-    if (isUnsaved(this.status) || this.isSavedValue(storedValue)) return;
+    this.deferredAdoption = isUnsaved(this.status) ? { storedValue } : null;
+    if (this.deferredAdoption || this.isSavedValue(storedValue)) return;
     this.value = storedValue;
     this.savedValue = storedValue;
     this.setStatus(this.status);
@@ -104,6 +107,7 @@ export class Draft<Value> {
   private setStatus(status: SaveStatus): void {
     this.status = status;
     this.listeners.forEach((listener) => listener());
+    if (this.deferredAdoption) this.adoptStoredValue(this.deferredAdoption.storedValue);
   }
 
   private async saveLatestValue(): Promise<void> {
@@ -115,7 +119,11 @@ export class Draft<Value> {
     };
 
     try {
-      if (!this.isSavedValue(storableValue)) await this.config.save(storableValue, savedValue);
+      if (!this.isSavedValue(storableValue)) {
+        await this.config.save(storableValue, savedValue);
+        // It may predate this write, after which the query delivers the current value.
+        this.deferredAdoption = null;
+      }
     } catch (error) {
       logWarning(`autosave failed for ${this.key}`, error);
       this.setStatus('failed');

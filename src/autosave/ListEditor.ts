@@ -1,7 +1,7 @@
 import { isBlank, splitLines } from '@/utils/text';
 
 import type { Draft } from './Draft';
-import { type ListLimits, type ListRow, renumberRows } from './listRows';
+import { getRowError, type ListLimits, type ListRow, renumberRows } from './listRows';
 
 /** The editing operations of one list on screen. */
 export class ListEditor<Row extends ListRow> {
@@ -20,6 +20,11 @@ export class ListEditor<Row extends ListRow> {
 
   getRow(rowId: string): Row | undefined {
     return this.draft.value.find((row) => row.id === rowId);
+  }
+
+  getError(rowId: string): string | null {
+    const row = this.getRow(rowId);
+    return row ? getRowError(row, this.draft.value, this.draft.savedValue, this.limits) : null;
   }
 
   /** True for a row that was just added and has not had the focus yet. */
@@ -44,6 +49,8 @@ export class ListEditor<Row extends ListRow> {
 
   /** Saves at once; for changes made with one tap. */
   saveRow(rowId: string, changes: Partial<Row>): void {
+    // A picker takes the focus, which removes a row that has no text yet.
+    this.restoreRow(rowId);
     this.updateRow(rowId, changes);
     void this.draft.flush();
   }
@@ -92,6 +99,7 @@ export class ListEditor<Row extends ListRow> {
     const deletion = this.deletedRows.get(rowId);
     if (!deletion) return;
     this.deletedRows.delete(rowId);
+    if (isBlank(deletion.row.text)) this.rowIdToFocus = rowId;
     this.spliceRows(deletion.index, 0, [deletion.row]);
   }
 

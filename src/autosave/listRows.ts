@@ -10,32 +10,44 @@ function listFilledRows<Row extends ListRow>(rows: Row[]): Row[] {
   return rows.filter((row) => !isBlank(row.text));
 }
 
-/** Returns the inline message for the row with `rowId`, or null if it can be stored. */
-export function getRowError(
-  rows: ListRow[],
-  rowId: string,
-  { maxLength, maxRowCount = Infinity }: ListLimits,
-): string | null {
+/** Returns the new rows that do not fit. A saved row always fits, however far down it was pushed. */
+function listExcessRows(rows: ListRow[], savedRows: ListRow[], maxRowCount = Infinity): ListRow[] {
   const filledRows = listFilledRows(rows);
-  const index = filledRows.findIndex((row) => row.id === rowId);
-  if (index >= maxRowCount) return `This list is full at ${maxRowCount} rows.`;
-  return getLengthError(filledRows[index]?.text ?? '', maxLength);
+  if (filledRows.length <= maxRowCount) return [];
+  const savedIds = new Set(savedRows.map((row) => row.id));
+  return filledRows.filter((row) => !savedIds.has(row.id)).slice(maxRowCount - filledRows.length);
 }
 
-/** Omits blank rows. A row whose text is too long keeps its saved text, if it has one. */
+/** Returns the inline message for `row`, or null if it can be stored. */
+export function getRowError(
+  row: ListRow,
+  rows: ListRow[],
+  savedRows: ListRow[],
+  { maxLength, maxRowCount = Infinity }: ListLimits,
+): string | null {
+  const isExcess =
+    rows.length > maxRowCount && listExcessRows(rows, savedRows, maxRowCount).includes(row);
+  return isExcess
+    ? `This list is full at ${maxRowCount} rows.`
+    : getLengthError(row.text, maxLength);
+}
+
+/** Omits blank and excess rows. A row whose text is too long keeps its saved text, if it has one. */
 export function validateRows<Row extends ListRow>(
   rows: Row[],
   savedRows: Row[],
-  { maxLength, maxRowCount = Infinity }: ListLimits,
+  { maxLength, maxRowCount }: ListLimits,
 ): DraftValidation<Row[]> {
   const filledRows = listFilledRows(rows);
-  const storableValue = filledRows.slice(0, maxRowCount).flatMap((row) => {
+  const excessRows = listExcessRows(rows, savedRows, maxRowCount);
+  const storableValue = filledRows.flatMap((row) => {
+    if (excessRows.includes(row)) return [];
     if (row.text.length <= maxLength) return [row];
     const savedRow = savedRows.find(({ id }) => id === row.id);
     return savedRow ? [{ ...row, text: savedRow.text }] : [];
   });
   const hasRejectedInput =
-    filledRows.length > maxRowCount || filledRows.some((row) => row.text.length > maxLength);
+    excessRows.length > 0 || filledRows.some((row) => row.text.length > maxLength);
   return { storableValue, hasRejectedInput };
 }
 

@@ -1,3 +1,4 @@
+import { deleteAllExports } from '@/attachments/temporaryFiles';
 import type { LockSettings, Settings } from '@/lib/schemas/settings';
 import {
   commitDiary,
@@ -69,6 +70,7 @@ export async function deleteAllData(
   currentDiary: Diary,
 ): Promise<OpenDiary> {
   const { lockEnabled, lockDelaySec, weekStart } = await getSettings(currentDiary.store);
+  await deleteAllExports(services.fileSystem);
   const emptyDiary = await buildStagingDiary(services, async (diary) => diary);
   return swapDiary(services, emptyDiary, { lockEnabled, lockDelaySec, weekStart });
 }

@@ -32,12 +32,36 @@ function readDate(components: ParsedComponents): string {
   return `${padNumber(components.get('year'), 4)}-${padNumber(components.get('month'))}-${padNumber(components.get('day'))}`;
 }
 
-function readTime(components: ParsedComponents | undefined, phrase: string): string | null {
+/** An hour without AM or PM is in the afternoon if it is at most `lastAfternoonHour`. */
+function readTime(
+  components: ParsedComponents | undefined,
+  phrase: string,
+  lastAfternoonHour: number,
+): string | null {
   if (!components?.isCertain('hour')) return null;
   const hour = components.get('hour') ?? 0;
   const isAmbiguous = !components.isCertain('meridiem') && !/\b0\d[:.]/.test(phrase);
-  const isAfternoon = isAmbiguous && hour >= 1 && hour <= LAST_IMPLIED_AFTERNOON_HOUR;
+  const isAfternoon = isAmbiguous && hour >= 1 && hour <= lastAfternoonHour;
   return `${padNumber(isAfternoon ? hour + 12 : hour)}:${padNumber(components.get('minute'))}`;
+}
+
+function readTimes(result: ParsedResult | undefined): Pick<QuickEntry, 'start' | 'end'> {
+  if (!result) return { start: null, end: null };
+  const start = readTime(result.start, result.text, LAST_IMPLIED_AFTERNOON_HOUR);
+  // The end of "5:30-7:00" follows its start into the afternoon.
+  const isStartImplied = start !== readTime(result.start, result.text, 0);
+  return {
+    start,
+    end: readTime(result.end, result.text, isStartImplied ? 11 : LAST_IMPLIED_AFTERNOON_HOUR),
+  };
+}
+
+/** Ignores the day that chrono adds to "11:00-1:00", whose end it takes for the morning. */
+function countSpannedDays(result: ParsedResult | undefined): number {
+  if (!result?.end) return 0;
+  const dayCount = countDaysBetween(readDate(result.start), readDate(result.end));
+  const endsAtEarlierHour = (result.end.get('hour') ?? 0) < (result.start.get('hour') ?? 0);
+  return dayCount === 1 && endsAtEarlierHour ? 0 : dayCount;
 }
 
 /** Removes the matched phrases, each with the preposition before it. */
@@ -76,9 +100,8 @@ export function parseQuickEntry(
   if (usedResults.length === 0 || title === '') return null;
 
   const date = dateResult ? readDate(dateResult.start) : currentDate;
-  const start = readTime(timeResult?.start, timeResult?.text ?? '');
-  const end = readTime(timeResult?.end, timeResult?.text ?? '');
-  const dayCount = dateResult?.end ? countDaysBetween(date, readDate(dateResult.end)) : 0;
+  const { start, end } = readTimes(timeResult);
+  const dayCount = countSpannedDays(dateResult);
   const isOvernight = start !== null && end !== null && end <= start;
   const lastDate = addDays(date, Math.max(dayCount, Number(isOvernight)));
 

@@ -7,6 +7,7 @@ import { failWrites } from '../fakes/interceptedSqlEngine';
 import { buildMeeting, buildNote, buildPeriodMemo, TODAY } from '../fixtures/records';
 import {
   advanceTime,
+  delayCommits,
   launchApp,
   readStoredColumn,
   readStoredRows,
@@ -23,17 +24,6 @@ import {
   swipePage,
   typeText,
 } from '../support/interactions';
-
-/** Holds every COMMIT until the returned function is called. */
-function delayCommits() {
-  let releaseCommits: () => void;
-  const released = new Promise<void>((resolve) => (releaseCommits = resolve));
-  services.interceptSql.mockImplementation(({ sql }) => (sql === 'COMMIT' ? released : undefined));
-  return async () => {
-    releaseCommits();
-    await advanceTime();
-  };
-}
 
 async function openNote(body = '') {
   await launchApp({ notes: [buildNote({ title: 'Ideas', body, date: TODAY })] });
@@ -146,6 +136,17 @@ test('Undo restores text that one edit removed, even after it was autosaved', as
   await advanceTime(AUTOSAVE_DELAY_MS);
 
   expect(await readStoredColumn('notes', 'body')).toEqual([body]);
+});
+
+test('Undo keeps the words that were typed after the removal', async () => {
+  const body = 'Long minutes. '.repeat(10);
+  await openNote(body);
+  await typeText('Note', '');
+  await typeText('Note', 'Call Omar');
+
+  await press('Undo');
+
+  expect(getInput('Note')).toHaveDisplayValue(`${body}Call Omar`);
 });
 
 describe('text over its limit', () => {

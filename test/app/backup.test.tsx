@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { createExportUri } from '@/attachments/temporaryFiles';
 import { getDiaryRootUri, openDiary } from '@/storage/generations';
 
 import { buildNote, buildPlanItem } from '../fixtures/records';
@@ -174,6 +175,15 @@ describe('Delete all data', () => {
 
   test('states the counts', () => {
     expect(screen.getByText(/0 plans and memos, 2 notes and 0 images/)).toBeOnTheScreen();
+  });
+
+  test('deletes exported files', async () => {
+    const exportUri = await createExportUri(services.fileSystem, 'minutes.pdf');
+    await services.fileSystem.writeFile(exportUri, 'PDF');
+
+    await press('Delete everything');
+
+    expect(await services.fileSystem.getFileSize(exportUri)).toBeNull();
   });
 
   test('keeps the lock', async () => {

@@ -123,3 +123,13 @@ test('an agenda row past the limit is flagged while the first 50 save', async ()
   expect(screen.getByText('This list is full at 50 rows.')).toBeOnTheScreen();
   expect(await readStoredColumn('meetings', 'agenda')).toEqual([lines.slice(0, 50)]);
 });
+
+test('pasting past the limit does not push stored rows out of the list', async () => {
+  await launchApp({ meetings: [buildMeeting({ agenda: ['Replaced', 'Stored'] })] });
+  await press('Roadmap review');
+
+  await typeText('Agenda item 1', 'Topic\n'.repeat(50));
+  await advanceTime(AUTOSAVE_DELAY_MS);
+
+  expect((await readStoredColumn('meetings', 'agenda'))[0].at(-1)).toBe('Stored');
+});

@@ -92,3 +92,16 @@ describe('Follow-up meeting on a single meeting', () => {
     expect(await readStoredRows('meetings')).toHaveLength(2);
   });
 });
+
+test('the editor of a new meeting that was deleted from a later screen says so', async () => {
+  await launchApp();
+  await press('Add meeting');
+  await press('Done', 'tab');
+  await press('Follow-up meeting');
+  await press(/^Open the meeting of/);
+
+  for (const buttonName of ['More', 'Delete meeting', 'Delete meeting', 'Back'])
+    await press(buttonName);
+
+  expect(screen.getByText('This meeting was deleted')).toBeOnTheScreen();
+});

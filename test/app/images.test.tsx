@@ -14,7 +14,7 @@ import {
   renderApp,
   services,
 } from '../support/app';
-import { addImages, writePickerCopies } from '../support/flows';
+import { addImages, startPickingImage, writePickerCopies } from '../support/flows';
 import { listAttachmentFiles, SMALL_IMAGE, writeAttachmentFile } from '../support/images';
 import { getControl, listControlNames, openTab, press } from '../support/interactions';
 
@@ -67,6 +67,18 @@ test('a new note with only a photo is kept', async () => {
   await addImages(SMALL_IMAGE);
 
   await press('Back');
+
+  expect(getControl('Untitled note, 1 image')).toBeOnTheScreen();
+});
+
+test('a new note that is left while its photo is loading still receives it', async () => {
+  await launchApp();
+  await openTab('Notes');
+  await press('Add note');
+  const finishPicking = await startPickingImage();
+  await press('Back');
+
+  await finishPicking();
 
   expect(getControl('Untitled note, 1 image')).toBeOnTheScreen();
 });

@@ -15,8 +15,7 @@ import {
   services,
   setAppStatus,
 } from '../support/app';
-import { backgroundApp, writePickerCopies } from '../support/flows';
-import { SMALL_IMAGE } from '../support/images';
+import { backgroundApp, startPickingImage } from '../support/flows';
 import {
   getControl,
   getInput,
@@ -133,16 +132,10 @@ test('an error from the passcode check keeps the diary locked', async () => {
 test('a lock during the image picker keeps the text and attaches the photo once', async () => {
   await launchAndUnlock();
   await typeText('Day note', 'Draft');
-  let resolvePicker: (uris: string[]) => void;
-  services.images.pickFromLibrary.mockReturnValueOnce(
-    new Promise((resolve) => (resolvePicker = resolve)),
-  );
-  await press('Add image');
-  await press('Choose from library');
+  const finishPicking = await startPickingImage();
 
   await backgroundApp(90_000);
-  resolvePicker(await writePickerCopies(SMALL_IMAGE));
-  await advanceTime();
+  await finishPicking();
   await unlockOnce();
 
   expect(getInput('Day note')).toHaveDisplayValue('Draft');

@@ -1,6 +1,14 @@
 import { buildPlanItem } from '../fixtures/records';
-import { launchApp, readStoredRows } from '../support/app';
-import { listControlNames, openTab, press, queryControl, typeText } from '../support/interactions';
+import { advanceTime, delayCommits, launchApp, readStoredRows } from '../support/app';
+import {
+  AUTOSAVE_DELAY_MS,
+  blurInput,
+  listControlNames,
+  openTab,
+  press,
+  queryControl,
+  typeText,
+} from '../support/interactions';
 
 test.each([
   ['day', '2027-03-01', '2027-03-10', async () => {}],
@@ -42,4 +50,17 @@ test('a day other than today does not offer the move', async () => {
   await press('Next day');
 
   expect(queryControl(/^Move/)).toBeNull();
+});
+
+test('a moved item appears although a blank row was removed during the move', async () => {
+  await launchApp({ planItems: [buildPlanItem({ periodKey: '2027-03-01' })] });
+  await press('Add to plan');
+  const releaseCommits = delayCommits();
+  await press('Move 1 unfinished item here');
+  await blurInput('Plan item 1');
+
+  await releaseCommits();
+  await advanceTime(AUTOSAVE_DELAY_MS);
+
+  expect(listControlNames(/./, 'checkbox')).toEqual(['Send quote']);
 });

@@ -43,7 +43,8 @@ export function createFakeServices() {
       excludeFromDeviceBackup: jest.fn().mockResolvedValue(undefined),
     },
     sharing: {
-      shareFile: jest.fn(),
+      // Resolves with what the recipient reads, since the app may delete the file afterwards.
+      shareFile: jest.fn((uri) => fileSystem.readText(uri)),
       shareText: jest.fn(),
       saveToFolder: Platform.OS === 'android' ? jest.fn().mockResolvedValue(true) : null,
     },

@@ -51,6 +51,17 @@ export async function relaunchApp() {
   await renderApp();
 }
 
+/** Holds every COMMIT until the returned function is called. */
+export function delayCommits() {
+  let releaseCommits: () => void;
+  const released = new Promise<void>((resolve) => (releaseCommits = resolve));
+  services.interceptSql.mockImplementation(({ sql }) => (sql === 'COMMIT' ? released : undefined));
+  return async () => {
+    releaseCommits();
+    await advanceTime();
+  };
+}
+
 export async function setAppStatus(status: AppStatus) {
   act(() => services.appState.setStatus(status));
   await advanceTime();

@@ -1,8 +1,9 @@
 import { joinUri } from '@/utils/uris';
 
 import { writeModuleCopy } from '../fakes/nodeFileSystem';
-import { services, setAppStatus } from './app';
+import { advanceTime, services, setAppStatus } from './app';
 import { PASSWORD } from './backups';
+import { SMALL_IMAGE } from './images';
 import { press, pressReturn, typeText } from './interactions';
 
 export function writePickerCopies(...images: string[]) {
@@ -17,8 +18,22 @@ export async function addImages(...images: string[]) {
   await press('Choose from library');
 }
 
+/** Opens the library picker, which returns one image when the returned function is called. */
+export async function startPickingImage() {
+  let resolvePicker: (uris: string[]) => void;
+  services.images.pickFromLibrary.mockReturnValueOnce(
+    new Promise((resolve) => (resolvePicker = resolve)),
+  );
+  await press('Add image');
+  await press('Choose from library');
+  return async () => {
+    resolvePicker(await writePickerCopies(SMALL_IMAGE));
+    await advanceTime();
+  };
+}
+
 export function readSharedFile() {
-  return services.fileSystem.readText(services.sharing.shareFile.mock.lastCall[0]);
+  return services.sharing.shareFile.mock.results.at(-1).value;
 }
 
 /** Starts in Settings. */

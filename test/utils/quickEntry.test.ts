@@ -14,6 +14,8 @@ describe.each(['America/Los_Angeles', 'Asia/Seoul'])('in %s', (timeZone) => {
       { title: 'Budget review', date: '2027-03-11', start: '14:00', end: '15:00' },
     ],
     ['Call Omar at 3', { title: 'Call Omar', date: CURRENT_DATE, start: '15:00' }],
+    ['Drinks Thu 5:30-7:00', { endDate: null, start: '17:30', end: '19:00' }],
+    ['Workshop Thu 11:00-1:00', { endDate: null, start: '11:00', end: '13:00' }],
     ['Flight 05:40', { title: 'Flight', start: '05:40' }],
     [
       'Tomorrow lunch with Mina 12:30',

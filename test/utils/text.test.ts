@@ -3,7 +3,7 @@ import { Buffer } from 'node:buffer';
 import { splitParticipants } from '@/utils/actionItems';
 import { buildMeetingFileName } from '@/utils/fileNames';
 import { getDefaultNoteTitle } from '@/utils/notes';
-import { removesMoreThan } from '@/utils/textEdits';
+import { findRemovedSpan } from '@/utils/textEdits';
 
 test.each([
   ['Q1/Q2: plan?', '2027-03-10 Q1 Q2 plan.pdf'],
@@ -28,17 +28,13 @@ test.each([
 });
 
 test.each([
-  ['abcdef', 'aef', false],
-  ['abcdef', 'af', true],
-  ['abcdef', 'uvwxyz', true],
-  ['aaaaaa', 'aa', true],
-  ['abcdef', 'abc inserted def', false],
-])(
-  'changing "%s" to "%s" removes more than 3 characters: %s',
-  (previousText, nextText, expected) => {
-    expect(removesMoreThan(3, previousText, nextText)).toBe(expected);
-  },
-);
+  ['abcdef', 'aef', 'bcd'],
+  ['abcdef', 'uvwxyz', 'abcdef'],
+  ['aaaaaa', 'aa', 'aaaa'],
+  ['abcdef', 'abc inserted def', ''],
+])('changing "%s" to "%s" removes "%s"', (previousText, nextText, expectedText) => {
+  expect(findRemovedSpan(previousText, nextText).text).toBe(expectedText);
+});
 
 test('participants pasted from a mail header split into names', () => {
   expect(splitParticipants('Mina Park <mina@example.com>; Omar, Priya and Mina Park')).toEqual([

@@ -28,7 +28,8 @@ export function DayNumber({
       <GridText
         variant="label"
         color={isHighlighted ? 'onAccent' : color}
-        style={!isLarge && { fontSize: 13 }}
+        // iOS centers text only in a line that is at least as tall as the font.
+        style={{ fontSize: isLarge ? 15 : 13, lineHeight: isLarge ? 21 : 18 }}
       >
         {getDayOfMonth(date)}
       </GridText>

@@ -2,6 +2,7 @@ import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  PixelRatio,
   ScrollView,
   useWindowDimensions,
   View,
@@ -10,8 +11,8 @@ import {
 import type { Period } from '@/hooks/calendar/usePeriod';
 import { useDiaryNavigation } from '@/hooks/navigation/useDiaryNavigation';
 
-/** Page offsets are rounded to whole pixels. */
-const OFFSET_TOLERANCE_PT = 1;
+/** Under one pixel, so that the page turns only on the last frame of the paging animation. */
+const OFFSET_TOLERANCE_PT = 0.75 / PixelRatio.get();
 
 type PeriodPagerProps = { period: Period; renderPage: (date: string) => ReactNode };
 

@@ -17,7 +17,7 @@ export function LoadingState(): ReactNode {
 
   return (
     <View className="py-16">
-      {isSlow && <ActivityIndicator aria-label="Loading" color={colors.textSecondary} />}
+      {isSlow && <ActivityIndicator accessibilityLabel="Loading" color={colors.textSecondary} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import type { ColorToken } from '@/lib/colors';
 import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/lib/typography';
@@ -27,7 +27,10 @@ export function AppTextInput({
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.textTertiary}
+      // selectionColor tints the caret on iOS. On Android it would paint over selected text.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         { fontFamily, fontSize, color: colors[color], padding: 0 },

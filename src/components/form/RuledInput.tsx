@@ -27,10 +27,14 @@ export function RuledInput({ lengthLimit, lineCount, ...inputProps }: RuledInput
   const { fontScale } = useWindowDimensions();
   const [height, setHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const isFilling = lineCount === 'fill';
   const maxHeight = isFilling ? height : MAX_LINE_COUNT * LINE_HEIGHT_PT;
-  const hasRules = fontScale === 1 && contentHeight <= maxHeight + 1;
+  // iOS reports no new content size once the input has stopped growing, but it reports scrolling.
+  const hasStoppedGrowing = isFilling || contentHeight >= maxHeight - 1;
+  const isOverflowing = contentHeight > maxHeight + 1 || (hasStoppedGrowing && isScrolled);
+  const hasRules = fontScale === 1 && !isOverflowing;
   const ruleOffset = LINE_HEIGHT_PT - 1;
   const clearColor = `${colors.separator}00`;
 
@@ -63,6 +67,7 @@ export function RuledInput({ lengthLimit, lineCount, ...inputProps }: RuledInput
             isFilling ? { flex: 1 } : { minHeight: lineCount * LINE_HEIGHT_PT, maxHeight },
           ]}
           onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
+          onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset?.y > 0)}
           {...inputProps}
         />
       </View>

@@ -18,8 +18,9 @@ export function SwitchRow({ isOn, disabled, onChange, ...rowProps }: SwitchRowPr
       <View>
         <Switch
           accessible
-          aria-label={rowProps.label}
-          aria-disabled={disabled}
+          // Unlike View, Switch does not translate aria props.
+          accessibilityLabel={rowProps.label}
+          accessibilityState={{ disabled }}
           value={isOn}
           disabled={disabled}
           thumbColor={colors.switchThumb}

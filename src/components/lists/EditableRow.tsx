@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { Pressable, type TextInput, View } from 'react-native';
 
 import type { ListEditor } from '@/autosave/ListEditor';
-import { getRowError, type ListRow } from '@/autosave/listRows';
+import type { ListRow } from '@/autosave/listRows';
 import { Checkbox } from '@/components/buttons/Checkbox';
 import { AppTextInput } from '@/components/form/AppTextInput';
 import { FieldError } from '@/components/form/FieldError';
@@ -37,7 +37,7 @@ export function EditableRow<Row extends ListRow>({
   renderDetails,
 }: EditableRowProps<Row>): ReactNode {
   const row = useDraftSelector(editor.draft, () => editor.getRow(rowId));
-  const error = useDraftSelector(editor.draft, (rows) => getRowError(rows, rowId, editor.limits));
+  const error = useDraftSelector(editor.draft, () => editor.getError(rowId));
   const focus = useRowFocus(editor, rowId);
 
   const editText = useUndoableEdit(

@@ -20,7 +20,7 @@ export function PrivacyGate({ children }: PropsWithChildren): ReactNode {
         className="flex-1"
         collapsable={false}
         aria-hidden={isCovered}
-        pointerEvents={isCovered ? 'none' : 'auto'}
+        pointerEvents={isLocked ? 'none' : 'auto'}
       >
         <WhenUncovered>{children}</WhenUncovered>
       </View>

@@ -1,6 +1,5 @@
 import { type ReactNode, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { ChipButton } from '@/components/buttons/ChipButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -11,14 +10,11 @@ import { BackHeader } from '@/components/headers/BackHeader';
 import { HideKeyboardButton } from '@/components/headers/HideKeyboardButton';
 import { ThumbnailStrip } from '@/components/images/Thumbnails';
 import { Card } from '@/components/layout/Card';
+import { KeyboardInsetView } from '@/components/layout/KeyboardInsetView';
 import { LeaveGuard } from '@/components/layout/LeaveGuard';
 import { Screen } from '@/components/layout/Screen';
-import { useAddImages } from '@/hooks/attachments/useAddImages';
-import { useAttachments } from '@/hooks/attachments/useAttachments';
-import { useScreenInsets } from '@/hooks/layout/useScreenInsets';
 import { useNoteEditor } from '@/hooks/notes/useNoteEditor';
 import { MAX_LENGTH } from '@/lib/limits';
-import type { AttachmentOwner } from '@/lib/schemas/attachment';
 import type { Note } from '@/lib/schemas/note';
 import { MAX_HEADER_FONT_SCALE } from '@/lib/typography';
 
@@ -26,10 +22,7 @@ import { NoteDateChip } from './NoteDateChip';
 
 export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }): ReactNode {
   const editor = useNoteEditor(note, isNew);
-  const owner: AttachmentOwner = { ownerType: 'note', ownerId: note.id };
-  const attachments = useAttachments(owner) ?? [];
-  const addImages = useAddImages(owner, editor.ensureStored);
-  const { bottomInset } = useScreenInsets();
+
   const bodyRef = useRef<TextInput>(null);
 
   const header = (
@@ -48,13 +41,8 @@ export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }): Rea
   return (
     <Screen header={header}>
       <LeaveGuard />
-      <KeyboardAvoidingView
-        behavior="padding"
-        automaticOffset
-        keyboardVerticalOffset={-bottomInset}
-        style={{ flex: 1 }}
-      >
-        <View className="flex-1 px-4" style={{ paddingBottom: bottomInset + 12 }}>
+      <KeyboardInsetView>
+        <View className="flex-1 px-4 pb-3">
           <View className="px-1">
             <LineField
               draft={editor.titleDraft}
@@ -71,10 +59,10 @@ export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }): Rea
             />
             <View className="-mt-1 flex-row flex-wrap gap-x-2">
               <NoteDateChip draft={editor.dateDraft} />
-              <ChipButton icon="image-outline" label="Add image" onPress={addImages} />
+              <ChipButton icon="image-outline" label="Add image" onPress={editor.addImages} />
             </View>
           </View>
-          <ThumbnailStrip attachments={attachments} />
+          <ThumbnailStrip attachments={editor.attachments} />
           <Card className="flex-1">
             <RuledField
               ref={bodyRef}
@@ -87,7 +75,7 @@ export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }): Rea
             />
           </Card>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </Screen>
   );
 }

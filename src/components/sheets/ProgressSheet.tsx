@@ -25,7 +25,7 @@ export function ProgressSheet({ title, fraction }: ProgressSheetContent): ReactN
             {title}
           </AppText>
           {fraction === undefined ? (
-            <ActivityIndicator aria-label={title} color={colors.accent} />
+            <ActivityIndicator accessibilityLabel={title} color={colors.accent} />
           ) : (
             <ProgressBar label={title} fraction={fraction} />
           )}

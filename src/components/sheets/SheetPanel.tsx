@@ -44,6 +44,8 @@ export function SheetPanel({
     <WindowOverlay>
       <View
         className="flex-1 justify-end"
+        // A flattened view would not receive the VoiceOver escape gesture.
+        collapsable={false}
         pointerEvents={hasEntered ? 'auto' : 'box-only'}
         style={{ paddingTop: top + 16 }}
         onAccessibilityEscape={onDismiss}

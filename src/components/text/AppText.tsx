@@ -14,10 +14,14 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useColors();
+  const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
+  // With a fixed line height, iOS can shrink text that fits to its minimum size.
+  const lineStyle = textProps.adjustsFontSizeToFit ? null : { lineHeight };
+
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[fontStyle, lineStyle, { color: colors[color] }, style]}
       {...textProps}
     />
   );

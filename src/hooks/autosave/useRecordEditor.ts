@@ -33,6 +33,8 @@ export type RecordEditor<Row> = {
   draftKey: string;
   /** Inserts a new record that is not stored yet. */
   ensureStored: Change;
+  /** Runs `task`, and keeps a new record from being discarded as empty until it has ended. */
+  retainDuring: (task: () => Promise<void>) => Promise<void>;
   saveChange: (change: Change) => Promise<void>;
   saveFields: (changes: Partial<Row>) => Promise<void>;
   /** Closes the screen on success. */
@@ -53,6 +55,7 @@ export function useRecordEditor<Row extends StoredRecord>({
   const commitAutosave = useAutosaveCommit([table.name, record.id]);
   const runWrite = useDiaryWrite();
   const lifeCycle = useRef<'untouched' | 'edited' | 'deleted'>('untouched');
+  const retainingTask = useRef<Promise<void> | null>(null);
 
   const draftKey = `${table.name}/${record.id}`;
 
@@ -60,6 +63,7 @@ export function useRecordEditor<Row extends StoredRecord>({
     if (!isNew || lifeCycle.current !== 'edited') return;
     void runWrite(async (commit) => {
       await registry.flushDrafts();
+      await retainingTask.current;
       await commit(deleteIfEmpty);
     });
   });
@@ -94,6 +98,7 @@ export function useRecordEditor<Row extends StoredRecord>({
   return {
     draftKey,
     ensureStored,
+    retainDuring: (task) => (retainingTask.current = task()),
     saveChange,
     saveFields: (changes) =>
       saveChange((executor) => updateRecord(executor, table, record.id, changes)),

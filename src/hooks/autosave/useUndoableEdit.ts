@@ -1,7 +1,7 @@
 import { useSetAtom } from 'jotai';
 
 import { toastAtom } from '@/atoms/feedback';
-import { removesMoreThan } from '@/utils/textEdits';
+import { findRemovedSpan } from '@/utils/textEdits';
 
 const MAX_REMOVED_LENGTH_WITHOUT_UNDO = 100;
 
@@ -12,13 +12,22 @@ export function useUndoableEdit(
 ): (text: string) => void {
   const setToast = useSetAtom(toastAtom);
 
-  function applyEdit(text: string): void {
+  return (text) => {
     const previousText = getText();
+    const removedSpan = findRemovedSpan(previousText, text);
     setText(text);
-    if (removesMoreThan(MAX_REMOVED_LENGTH_WITHOUT_UNDO, previousText, text)) {
-      setToast({ message: 'Text removed', onUndo: () => applyEdit(previousText) });
-    }
-  }
 
-  return applyEdit;
+    /** Words that were typed after the removal stay, behind the restored text. */
+    function restoreRemovedSpan(): void {
+      const currentText = getText();
+      const mergedText =
+        currentText.slice(0, removedSpan.index) +
+        removedSpan.text +
+        currentText.slice(removedSpan.index);
+      setText(currentText === text ? previousText : mergedText);
+    }
+
+    if (removedSpan.text.length > MAX_REMOVED_LENGTH_WITHOUT_UNDO)
+      setToast({ message: 'Text removed', onUndo: restoreRemovedSpan });
+  };
 }

@@ -13,7 +13,9 @@ type Read<Data> = (executor: SqlExecutor) => Promise<Data>;
 export function useDiaryQuery<Data>(queryKey: QueryKey, read: Read<Data>): Data | undefined {
   const { store } = useDiary();
   const isFocused = useIsFocused();
-  return useQuery({ queryKey, queryFn: () => read(store), subscribed: isFocused }).data;
+  // Without gcTime a hidden screen would lose its data, and remount its content on return.
+  return useQuery({ queryKey, queryFn: () => read(store), subscribed: isFocused, gcTime: Infinity })
+    .data;
 }
 
 /**

@@ -1,4 +1,7 @@
+import { Platform } from 'react-native';
+
 import type { SheetOption } from '@/atoms/sheet';
+import { discardFile } from '@/attachments/temporaryFiles';
 import { useConfirmSaved } from '@/hooks/autosave/useConfirmSaved';
 import { useSystemScreen } from '@/hooks/lock/useSystemScreen';
 import { useWaitUntilUncovered } from '@/hooks/lock/useWaitUntilUncovered';
@@ -76,6 +79,8 @@ export function useExportSteps(): ExportSteps {
         // The share sheet previews the file, and would appear above the lock screen.
         await waitUntilUncovered();
         await runSystemScreen(() => services.sharing.shareFile(uri, 'pdf'));
+        // On Android the recipient may still be reading the file.
+        if (Platform.OS === 'ios') await discardFile(services.fileSystem, uri);
       }),
   };
 }

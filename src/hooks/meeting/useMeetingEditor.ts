@@ -68,7 +68,7 @@ export function useMeetingEditor({
 
   function addImages(): Promise<void> {
     sections.setExpanded('images', true);
-    return capture.interruptNotes(pickAndAttachImages);
+    return capture.interruptNotes(() => editor.retainDuring(pickAndAttachImages));
   }
 
   function openMenu(): Promise<void> {

@@ -1,21 +1,27 @@
 import type { Draft } from '@/autosave/Draft';
+import { useAddImages } from '@/hooks/attachments/useAddImages';
+import { useAttachments } from '@/hooks/attachments/useAttachments';
 import { useDraft, useTextDraft } from '@/hooks/autosave/useDraft';
-import { type RecordEditor, useRecordEditor } from '@/hooks/autosave/useRecordEditor';
+import { useRecordEditor } from '@/hooks/autosave/useRecordEditor';
 import { useConfirmation } from '@/hooks/sheets/useSheet';
 import { MAX_LENGTH } from '@/lib/limits';
+import type { Attachment, AttachmentOwner } from '@/lib/schemas/attachment';
 import type { Note } from '@/lib/schemas/note';
 import { deleteNote, isNoteEmpty, NOTES } from '@/storage/notes';
 
-type NoteEditorState = Pick<RecordEditor<Note>, 'draftKey' | 'ensureStored'> & {
+type NoteEditorState = {
+  draftKey: string;
   titleDraft: Draft<string>;
   bodyDraft: Draft<string>;
   dateDraft: Draft<string | null>;
+  attachments: Attachment[];
+  addImages: () => Promise<void>;
   confirmAndDelete: () => Promise<void>;
 };
 
 export function useNoteEditor(note: Note, isNew: boolean): NoteEditorState {
   const askConfirmation = useConfirmation();
-  const { draftKey, ensureStored, saveFields, deleteRecord } = useRecordEditor({
+  const { draftKey, ensureStored, retainDuring, saveFields, deleteRecord } = useRecordEditor({
     table: NOTES,
     record: note,
     isNew,
@@ -39,6 +45,10 @@ export function useNoteEditor(note: Note, isNew: boolean): NoteEditorState {
     save: (date) => saveFields({ date }),
   });
 
+  const owner: AttachmentOwner = { ownerType: 'note', ownerId: note.id };
+  const attachments = useAttachments(owner) ?? [];
+  const pickAndAttachImages = useAddImages(owner, ensureStored);
+
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: 'Delete this note?',
@@ -49,5 +59,13 @@ export function useNoteEditor(note: Note, isNew: boolean): NoteEditorState {
       await deleteRecord((commit) => commit((executor) => deleteNote(executor, note.id)));
   }
 
-  return { draftKey, ensureStored, titleDraft, bodyDraft, dateDraft, confirmAndDelete };
+  return {
+    draftKey,
+    titleDraft,
+    bodyDraft,
+    dateDraft,
+    attachments,
+    addImages: () => retainDuring(pickAndAttachImages),
+    confirmAndDelete,
+  };
 }

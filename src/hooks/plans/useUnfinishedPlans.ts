@@ -5,6 +5,7 @@ import { useConfirmSaved } from '@/hooks/autosave/useConfirmSaved';
 import { useDiaryQuery } from '@/hooks/data/useDiaryQuery';
 import { useDiaryWrite } from '@/hooks/data/useDiaryWrite';
 import type { PlanItem, PlanScope } from '@/lib/schemas/planItem';
+import { PLAN_ITEMS } from '@/storage/planItems';
 import {
   countUnfinishedPlanItems,
   moveUnfinishedPlanItems,
@@ -18,10 +19,11 @@ export function useUnfinishedPlans(scope: PlanScope, periodKey: string): Unfinis
   const runWrite = useDiaryWrite();
   const confirmSaved = useConfirmSaved();
   const setToast = useSetAtom(toastAtom);
+  // With this key prefix, an autosave of any plan of the scope refreshes the count.
+  const queryKey = [PLAN_ITEMS.name, scope, 'unfinishedCount', periodKey];
   const itemCount =
-    useDiaryQuery(['unfinishedPlanCount', scope, periodKey], (executor) =>
-      countUnfinishedPlanItems(executor, scope, periodKey),
-    ) ?? 0;
+    useDiaryQuery(queryKey, (executor) => countUnfinishedPlanItems(executor, scope, periodKey)) ??
+    0;
 
   async function undoMove(originalItems: PlanItem[]): Promise<void> {
     if (!(await confirmSaved())) return;

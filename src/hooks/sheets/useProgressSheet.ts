@@ -1,4 +1,4 @@
-import { useSetAtom } from 'jotai';
+import { useStore } from 'jotai';
 
 import { sheetAtom } from '@/atoms/sheet';
 import { generateId } from '@/utils/ids';
@@ -9,17 +9,19 @@ export type ReportProgress = (title: string, fraction?: number) => void;
 export function useProgressSheet(): <Result>(
   task: (reportProgress: ReportProgress) => Promise<Result>,
 ) => Promise<Result> {
-  const setSheet = useSetAtom(sheetAtom);
+  const atomStore = useStore();
 
   return async (task) => {
     const id = generateId();
     function close(): void {
-      setSheet((sheet) => (sheet?.id === id ? null : sheet));
+      atomStore.set(sheetAtom, (sheet) => (sheet?.id === id ? null : sheet));
     }
     try {
-      return await task((title, fraction) =>
-        setSheet({ id, close, content: { type: 'progress', title, fraction } }),
-      );
+      return await task((title, fraction) => {
+        // Whoever opened another sheet is still awaiting its result.
+        atomStore.get(sheetAtom)?.close(null);
+        atomStore.set(sheetAtom, { id, close, content: { type: 'progress', title, fraction } });
+      });
     } finally {
       close();
     }

@@ -9,11 +9,9 @@ jest.mock('expo-document-picker');
 jest.mock('expo-file-system', () => jest.requireActual('../../fakes/mockExpoFileSystem'));
 
 test('pickFile accepts a file of any name and type', async () => {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      assets: [{ uri: 'picked', name: 'backup (1)', mimeType: 'application/octet-stream' }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    assets: [{ uri: 'picked', name: 'backup (1)', mimeType: 'application/octet-stream' }],
+  });
 
   expect(await expoDocumentPicker.pickFile()).toBe('picked');
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: false });

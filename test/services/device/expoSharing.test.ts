@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { expoSharing } from '@/services/device/expoSharing';
 
@@ -18,10 +18,28 @@ test('shareFile passes the MIME type and the UTI', async () => {
 });
 
 if (Platform.OS === 'ios') {
+  test('shareText resolves although the share sheet never reports back', async () => {
+    jest.spyOn(Share, 'share').mockReturnValueOnce(new Promise(() => {}));
+
+    await expoSharing.shareText('Subject', 'Minutes');
+
+    expect(Share.share).toHaveBeenCalledWith({ message: 'Minutes' }, { subject: 'Subject' });
+  });
+
   test('saveToFolder is not offered', () => {
     expect(expoSharing.saveToFolder).toBeNull();
   });
 } else {
+  test('shareText stays pending while the chooser starts', async () => {
+    jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: 'sharedAction' });
+    const onResolve = jest.fn();
+
+    expoSharing.shareText('Subject', 'Minutes').then(onResolve);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(onResolve).not.toHaveBeenCalled();
+  });
+
   test('saveToFolder copies the file into the picked directory', async () => {
     Directory.pickDirectoryAsync.mockResolvedValueOnce({ uri: 'content://documents' });
 
