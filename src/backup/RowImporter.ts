@@ -17,6 +17,8 @@ import { BackupError, decodeOrFail } from './BackupError';
 import { decodeBase64 } from './decodeBase64';
 import { SCHEMA_VERSION, TABLE_ORDER } from './format';
 
+const FILE_LINE_PREFIX = /^\{"table":"files","row":\{"fileName":"([\w.-]+)","data":"/;
+
 const versionSchema = z.object({ schemaVersion: z.int().positive() });
 const headerSchema = z.object({ rowCounts: z.record(z.string(), z.int().nonnegative()) });
 const lineSchema = z.object({
@@ -31,6 +33,15 @@ type ImportServices = Pick<Services, 'crypto' | 'fileSystem'>;
 
 function parseLine<Output>(schema: z.ZodType<Output>, line: string): Output {
   return decodeOrFail(`line of length ${line.length}`, () => schema.parse(JSON.parse(line)));
+}
+
+/** Slices the data out of a photo's line when it has no escapes, which spares parsing a megabyte. */
+function parseRowLine(line: string): z.output<typeof lineSchema> {
+  const [prefix, fileName] = FILE_LINE_PREFIX.exec(line) ?? [];
+  const data = prefix && line.endsWith('"}}') ? line.slice(prefix.length, -3) : null;
+  if (data === null || data.includes('\\') || data.includes('"'))
+    return parseLine(lineSchema, line);
+  return { table: 'files', row: { fileName, data } };
 }
 
 /** Validates the plaintext lines of a backup and writes them to a staging diary. */
@@ -56,8 +67,7 @@ export class RowImporter {
     for (const line of lines.filter((text) => !isBlank(text))) {
       if (this.schemaVersion === null) this.importHeader(line.trim());
       // The rows of a newer version are skipped. It is reported once the tag has verified.
-      else if (this.schemaVersion <= SCHEMA_VERSION)
-        await this.importRow(parseLine(lineSchema, line));
+      else if (this.schemaVersion <= SCHEMA_VERSION) await this.importRow(parseRowLine(line));
     }
     await this.flushRecords();
   }

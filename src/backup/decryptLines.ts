@@ -9,8 +9,8 @@ import { createCheckpoint, type ProgressOptions } from './progress';
 import type { LocatedEnvelope } from './readEnvelope';
 
 const DEFAULT_CHUNK_BYTES = 256 * 1024;
-/** Enough base64 to contain the tag, with its padding and a JSON escape that is cut short. */
-const HELD_BACK_LENGTH = 32;
+/** Contains the tag even if every character of it is escaped. */
+const LAST_CHUNK_BYTES = 256;
 
 export type DecryptOptions = ProgressOptions & { password: string; chunkBytes?: number };
 
@@ -19,6 +19,12 @@ function unescapeJson(text: string): string {
   return text.includes('\\')
     ? text.replace(/\\(\/|u00[0-7][0-9a-fA-F])/g, (escape) => JSON.parse(`"${escape}"`))
     : text;
+}
+
+/** Returns the length of the whole base64 groups, before any escape that the chunk cuts short. */
+function getDecodableLength(text: string): number {
+  const length = text.length - (/\\.*/.exec(text.slice(-5))?.[0].length ?? 0);
+  return length - (length % 4);
 }
 
 /**
@@ -39,20 +45,30 @@ export async function decryptLines(
   );
   const splitter = new LineSplitter(crypto);
 
-  let heldBackText = '';
-  for (let offset = startOffset; offset < endOffset; offset += chunkBytes) {
-    await checkpoint(offset / endOffset);
-    const chunk = await reader.read(offset, Math.min(chunkBytes, endOffset - offset));
-    const text = unescapeJson(heldBackText + crypto.convertToText(chunk, 'latin1'));
-    const readyLength = Math.max(0, text.length - (text.length % 4) - HELD_BACK_LENGTH);
-    heldBackText = text.slice(readyLength);
-    if (readyLength === 0) continue;
-    await visitLines(
-      splitter.splitChunk(decipher.update(decodeBase64(crypto, text.slice(0, readyLength))), false),
-    );
+  async function readBase64(prefix: string, offset: number, length: number): Promise<string> {
+    return unescapeJson(prefix + crypto.convertToText(await reader.read(offset, length), 'latin1'));
   }
 
-  const lastBytes = decodeBase64(crypto, heldBackText);
+  const lastChunkOffset = Math.max(startOffset, endOffset - LAST_CHUNK_BYTES);
+  let pendingText = '';
+  for (let offset = startOffset; offset < lastChunkOffset; offset += chunkBytes) {
+    await checkpoint(offset / endOffset);
+    const text = await readBase64(
+      pendingText,
+      offset,
+      Math.min(chunkBytes, lastChunkOffset - offset),
+    );
+    const decodableLength = getDecodableLength(text);
+    pendingText = text.slice(decodableLength);
+    if (decodableLength === 0) continue;
+    const plaintext = decipher.update(decodeBase64(crypto, text.slice(0, decodableLength)));
+    await visitLines(splitter.splitChunk(plaintext, false));
+  }
+
+  const lastBytes = decodeBase64(
+    crypto,
+    await readBase64(pendingText, lastChunkOffset, endOffset - lastChunkOffset),
+  );
   const lastPlaintext = decodeOrFail('authentication tag', () => {
     const plaintext = decipher.update(lastBytes.subarray(0, -AUTH_TAG_BYTES));
     decipher.finish(lastBytes.subarray(-AUTH_TAG_BYTES));

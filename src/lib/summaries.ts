@@ -25,7 +25,7 @@ export type MeetingSummary = EntrySummary &
 /** What a calendar page shows of a schedule or a meeting. */
 export type CalendarEntry = ScheduleSummary | MeetingSummary;
 
-/** The entries of one kind that cover the same days. */
+/** The entries of one kind that cover the same days, or the same months. */
 export type EntryTally = {
   kind: CalendarEntry['kind'];
   firstDate: string;

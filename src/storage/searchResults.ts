@@ -45,16 +45,16 @@ export function listSearchPage(
 
   return executor.readRows(
     `WITH page AS MATERIALIZED (
-       SELECT rowid AS entryId, recordId, kind, itemIndex, date, seriesId,
+       SELECT recordId, kind, itemIndex, date, seriesId,
          (SELECT coalesce(MAX(instr(text, value)), 0) FROM json_each(?1)) AS matchOffset,
          length(text) AS normalizedLength
-       FROM searchEntries AS entry INDEXED BY searchEntriesByDate
+       FROM searchEntries AS entry
        WHERE instr(?2, kind) AND ${textMatch.sql} AND (seriesId IS NULL OR NOT EXISTS (
          SELECT 1 FROM searchEntries AS nearer
          WHERE nearer.seriesId = entry.seriesId AND nearer.date <> entry.date
            AND nearer.date BETWEEN min(entry.date, ?) AND iif(entry.date < ?, '9999', entry.date)
            AND iif(${titleMatch.sql}, nearer.title = entry.title, nearer.text = entry.text)))
-       ORDER BY date DESC, kind DESC, rowid DESC LIMIT ? OFFSET ?
+       ORDER BY date DESC, kind DESC, recordId DESC, itemIndex LIMIT ? OFFSET ?
      ), sources AS MATERIALIZED (${SELECT_SOURCES})
      SELECT recordId || kind || itemIndex AS id, kind, targetId AS recordId, date, title,
        owner, scope, periodKey, start,
@@ -62,7 +62,8 @@ export function listSearchPage(
        iif(kind = 'note', substr(body, 1, 200), NULL) AS bodyStart,
        (SELECT frequency FROM recurrenceRules WHERE id = seriesId) AS frequency
      FROM (SELECT *, abs(normalizedLength - length(body)) + ${CONTEXT_LENGTH} AS margin FROM sources)
-     ORDER BY date DESC, kind DESC, entryId DESC`,
+       AS sources
+     ORDER BY date DESC, kind DESC, sources.recordId DESC, itemIndex`,
     [
       JSON.stringify(parseSearchTerms(query)),
       kinds.join(),

@@ -15,11 +15,14 @@ const ENTRIES_IN_RANGE = `
 export function listEntryTallies(
   executor: SqlExecutor,
   { firstDate, lastDate }: DateRange,
+  grouping: 'day' | 'month' = 'day',
 ): Promise<EntryTally[]> {
+  const keyLength = grouping === 'day' ? 'YYYY-MM-DD'.length : 'YYYY-MM'.length;
   return readRecords(
     executor,
     `SELECT kind, firstDate, lastDate, COUNT(*) AS entryCount, MAX(important) AS important
-     FROM (${ENTRIES_IN_RANGE}) GROUP BY kind, firstDate, lastDate`,
+     FROM (${ENTRIES_IN_RANGE})
+     GROUP BY kind, substr(firstDate, 1, ${keyLength}), substr(lastDate, 1, ${keyLength})`,
     [firstDate, lastDate],
   );
 }
@@ -30,7 +33,7 @@ export async function readYearIndexRows(
 ): Promise<YearIndexRows> {
   const params = [range.firstDate, range.lastDate];
   const [tallies, importantEntries, openActionCounts] = await Promise.all([
-    listEntryTallies(executor, range),
+    listEntryTallies(executor, range, 'month'),
     executor.readRows<ImportantEntry>(
       `SELECT id, title, firstDate, lastDate FROM (${ENTRIES_IN_RANGE})
        WHERE important = 1 ORDER BY firstDate, start`,

@@ -62,6 +62,7 @@ test.each([
     'JSON escapes',
     FIXTURE_BACKUP.replaceAll('/', '\\/').replaceAll('+', '\\u002B').replaceAll('=', '\\u003d'),
   ],
+  ['JSON escapes in its plaintext', encryptPlaintext(FIXTURE_PLAINTEXT.replaceAll('/', '\\/'))],
   ['CRLF in its plaintext', encryptPlaintext(FIXTURE_PLAINTEXT.replaceAll('\n', '\r\n'))],
 ])('a file with %s restores like the original', async (_name, content) => {
   expect(await restoreAndRead(content, { chunkBytes: 37 })).toEqual(

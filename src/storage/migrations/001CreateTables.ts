@@ -120,6 +120,7 @@ export const CREATE_TABLES: string[] = [
   ) STRICT`,
   'CREATE INDEX attachmentsByOwner ON attachments (ownerType, ownerId, createdAt)',
 
+  // Stored in date order, so that a search reads it sequentially from the newest entry.
   `CREATE TABLE searchEntries (
     recordId TEXT NOT NULL,
     kind TEXT NOT NULL,
@@ -128,9 +129,9 @@ export const CREATE_TABLES: string[] = [
     seriesId TEXT,
     title TEXT NOT NULL,
     text TEXT NOT NULL,
-    PRIMARY KEY (recordId, kind, itemIndex)
-  ) STRICT`,
-  'CREATE INDEX searchEntriesByDate ON searchEntries (date, kind)',
+    PRIMARY KEY (date, kind, recordId, itemIndex DESC)
+  ) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX searchEntriesByRecord ON searchEntries (recordId, kind)',
   'CREATE INDEX searchEntriesBySeries ON searchEntries (seriesId, date) WHERE seriesId IS NOT NULL',
 
   // Search text is normalized in TypeScript. Triggers cover the changes that need no new text.
