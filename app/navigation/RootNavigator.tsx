@@ -7,6 +7,7 @@ import { useColorScheme } from 'react-native';
 import { failedWriteAtom, toastAtom } from '@/atoms/feedback';
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary';
 import { useClockUpdates } from '@/hooks/calendar/useClockUpdates';
+import { useRefetchOnFocus } from '@/hooks/data/useDiaryQuery';
 import { useLaunchCleanup } from '@/hooks/launch/useLaunchCleanup';
 import type { StackParams } from '@/lib/routes';
 import { useColors } from '@/providers/ThemeProvider';
@@ -33,11 +34,13 @@ export function RootNavigator(): ReactNode {
   const theme = useNavigationTheme();
   const setFailedWrite = useSetAtom(failedWriteAtom);
   const setToast = useSetAtom(toastAtom);
+  const refetchOnFocus = useRefetchOnFocus();
   useClockUpdates();
   useLaunchCleanup();
 
-  /** Retry and Undo belong to the screen that offered them. */
   function handleStateChange(): void {
+    refetchOnFocus();
+    // Retry and Undo belong to the screen that offered them.
     setFailedWrite(null);
     setToast((toast) => (toast?.onUndo ? null : toast));
   }

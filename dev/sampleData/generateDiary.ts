@@ -138,17 +138,15 @@ export function generateDiary({ today, yearCount, seed, photosPerYear }: Workloa
           updatedAt: `${date < today ? date : today}T00:00:00.000Z`,
         }),
       ),
-      attachments: meetings
-        .slice(0, photosPerYear)
-        .map(({ id }) =>
-          buildAttachment({
-            ownerType: 'meeting',
-            ownerId: id,
-            width: 2048,
-            height: 1536,
-            bytes: PHOTO_BYTE_COUNT,
-          }),
-        ),
+      attachments: meetings.slice(0, photosPerYear).map(({ id }) =>
+        buildAttachment({
+          ownerType: 'meeting',
+          ownerId: id,
+          width: 2048,
+          height: 1536,
+          bytes: PHOTO_BYTE_COUNT,
+        }),
+      ),
     };
     for (const [tableName, rows] of Object.entries(yearRecords))
       records[tableName] = [...rows, ...(records[tableName] ?? [])];

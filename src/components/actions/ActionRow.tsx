@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { todayAtom } from '@/atoms/dates';
@@ -15,7 +15,11 @@ import { joinDetails, joinNameParts } from '@/utils/text';
 import { DueChip } from './DueChip';
 
 /** An action item shown outside its meeting. */
-export function ActionRow({ actionItem }: { actionItem: ActionItemSummary }): ReactNode {
+export const ActionRow = memo(function ActionRow({
+  actionItem,
+}: {
+  actionItem: ActionItemSummary;
+}): ReactNode {
   const { openScreen } = useDiaryNavigation();
   const setCompletion = useActionCompletion();
   const today = useAtomValue(todayAtom);
@@ -45,4 +49,4 @@ export function ActionRow({ actionItem }: { actionItem: ActionItemSummary }): Re
       </Touchable>
     </View>
   );
-}
+});

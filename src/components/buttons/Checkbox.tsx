@@ -1,12 +1,14 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Icon } from '@/components/text/Icon';
 import { MOTION_DURATION_MS } from '@/lib/layout';
 
 import { Touchable } from './Touchable';
+
+const TICK_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS);
 
 type CheckboxProps = {
   label: string;
@@ -15,13 +17,17 @@ type CheckboxProps = {
 };
 
 export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
-  const fillStyle = useAnimatedStyle(() => ({
-    position: 'absolute',
-    opacity: withTiming(isChecked ? 1 : 0, { duration: MOTION_DURATION_MS }),
-    transform: [{ scale: withTiming(isChecked ? 1 : 0.6, { duration: MOTION_DURATION_MS }) }],
-  }));
+  // Only a tick by the user is animated, so a list mounts no animated views.
+  const [wasPressed, setWasPressed] = useState(false);
+
+  const checkMark = (
+    <View className="size-[22px] items-center justify-center rounded-full bg-accent">
+      <Icon name="checkmark" size={15} color="onAccent" />
+    </View>
+  );
 
   function handlePress(): unknown {
+    setWasPressed(true);
     void impactAsync(ImpactFeedbackStyle.Light);
     return onChange(!isChecked);
   }
@@ -34,12 +40,13 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNo
       className="h-[46px] w-[50px] items-center justify-center"
       onPress={handlePress}
     >
-      <View className="size-5 rounded-full border-[1.5px] border-textTertiary" />
-      <Animated.View style={fillStyle}>
-        <View className="size-[22px] items-center justify-center rounded-full bg-accent">
-          <Icon name="checkmark" size={15} color="onAccent" />
-        </View>
-      </Animated.View>
+      {!isChecked && <View className="size-5 rounded-full border-[1.5px] border-textTertiary" />}
+      {isChecked &&
+        (wasPressed ? (
+          <Animated.View entering={TICK_ANIMATION}>{checkMark}</Animated.View>
+        ) : (
+          checkMark
+        ))}
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
@@ -24,7 +24,7 @@ type EntryRowProps = {
   chip?: ChipProps;
 };
 
-export function EntryRow({ entry, date, chip }: EntryRowProps): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry, date, chip }: EntryRowProps): ReactNode {
   const { openEntry } = useDiaryNavigation();
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
@@ -67,4 +67,4 @@ export function EntryRow({ entry, date, chip }: EntryRowProps): ReactNode {
       </View>
     </Touchable>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { todayAtom, weekStartAtom } from '@/atoms/dates';
@@ -15,7 +15,11 @@ import { DayMarkers } from './DayMarkers';
 import { DayNumber } from './DayNumber';
 import { GridText } from './GridText';
 
-export function WeekStrip({ selectedDate }: { selectedDate: string }): ReactNode {
+export const WeekStrip = memo(function WeekStrip({
+  selectedDate,
+}: {
+  selectedDate: string;
+}): ReactNode {
   const { selectDate } = useDiaryNavigation();
   const today = useAtomValue(todayAtom);
   const weekRange = getWeekRange(selectedDate, useAtomValue(weekStartAtom));
@@ -48,4 +52,4 @@ export function WeekStrip({ selectedDate }: { selectedDate: string }): ReactNode
       })}
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,9 @@ const MESSAGE_TIMEOUT_MS = 5_000;
 const UNDO_TIMEOUT_MS = 10_000;
 
 export function ToastHost(): ReactNode {
-  const [toast, setToast] = useAtom(toastAtom);
+  const isFocused = useIsFocused();
+  const [currentToast, setToast] = useAtom(toastAtom);
+  const toast = isFocused ? currentToast : null;
   useAnnouncement(toast?.message);
 
   useEffect(() => {

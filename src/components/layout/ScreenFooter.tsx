@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -16,7 +15,6 @@ export type ScreenFooterProps = {
 
 /** The toast and the primary actions, floating over the bottom of a screen. */
 export function ScreenFooter({ actions, keyboardActions }: ScreenFooterProps): ReactNode {
-  const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { bottomInset, windowBottomOffset } = useScreenInsets();
   const visibleActions = isKeyboardVisible ? keyboardActions : actions;
@@ -29,7 +27,7 @@ export function ScreenFooter({ actions, keyboardActions }: ScreenFooterProps): R
       style={{ paddingBottom: bottomInset }}
     >
       <KeyboardStickyView offset={{ opened: windowBottomOffset }} pointerEvents="box-none">
-        {isFocused && <ToastHost />}
+        <ToastHost />
         {visibleActions && <FloatingActions actions={visibleActions} bottomInset={bottomInset} />}
       </KeyboardStickyView>
     </View>

@@ -20,6 +20,12 @@ const FILTERS = [
   { value: 'all', label: 'All' },
 ] as const;
 
+const PHASE_CHIPS = {
+  preparing: { label: PHASE_LABELS.preparing },
+  inProgress: { label: PHASE_LABELS.inProgress, tone: 'meeting' },
+  done: { label: PHASE_LABELS.done },
+} as const;
+
 const EMPTY_TITLES: Record<MeetingFilter, string> = {
   upcoming: 'No upcoming meetings',
   past: 'No past meetings',
@@ -69,14 +75,7 @@ export function MeetingList(): ReactNode {
         emptyState={getEmptyState(filter, titleQuery)}
         getHeader={(meeting) => getDateHeader(meeting.date, today)}
         renderRow={(meeting) => (
-          <EntryRow
-            entry={meeting}
-            date={meeting.date}
-            chip={{
-              label: PHASE_LABELS[meeting.phase],
-              tone: meeting.phase === 'inProgress' ? 'meeting' : 'neutral',
-            }}
-          />
+          <EntryRow entry={meeting} date={meeting.date} chip={PHASE_CHIPS[meeting.phase]} />
         )}
       />
     </>

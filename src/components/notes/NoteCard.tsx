@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { todayAtom } from '@/atoms/dates';
@@ -14,7 +14,7 @@ import { formatShortDate } from '@/utils/dateFormat';
 import { formatEditTime, getNoteHeading } from '@/utils/notes';
 import { formatCount, joinNameParts } from '@/utils/text';
 
-export function NoteCard({ note }: { note: NoteSummary }): ReactNode {
+export const NoteCard = memo(function NoteCard({ note }: { note: NoteSummary }): ReactNode {
   const { openScreen } = useDiaryNavigation();
   const today = useAtomValue(todayAtom);
 
@@ -53,4 +53,4 @@ export function NoteCard({ note }: { note: NoteSummary }): ReactNode {
       </Card>
     </Touchable>
   );
-}
+});

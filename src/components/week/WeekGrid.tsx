@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { todayAtom } from '@/atoms/dates';
@@ -21,7 +21,7 @@ import { WeekEntry } from './WeekEntry';
 const LANE_HEIGHT_PT = 24;
 const BAR_HIT_SLOP = { top: 10, bottom: 10 };
 
-export function WeekGrid({
+export const WeekGrid = memo(function WeekGrid({
   dates,
   entries,
 }: {
@@ -81,4 +81,4 @@ export function WeekGrid({
       </View>
     </Card>
   );
-}
+});

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { selectedDateAtom, weekStartAtom } from '@/atoms/dates';
+import { weekStartAtom } from '@/atoms/dates';
+import { SHOWN_DATE_ATOMS } from '@/atoms/shownDates';
 import type { PlanScope } from '@/lib/schemas/planItem';
 import { getAdjacentDate } from '@/utils/periods';
 
@@ -16,11 +16,8 @@ export type Period = {
 
 /** Returns the period around the selected date. A hidden tab catches up when it is shown. */
 export function usePeriod(scope: PlanScope): Period {
-  const isFocused = useIsFocused();
-  const selectedDate = useAtomValue(selectedDateAtom);
+  const date = useAtomValue(SHOWN_DATE_ATOMS[scope]);
   const weekStart = useAtomValue(weekStartAtom);
-  const [date, setDate] = useState(selectedDate);
-  if (isFocused && date !== selectedDate) setDate(selectedDate);
 
   return useMemo(
     () => ({

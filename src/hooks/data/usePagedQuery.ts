@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
@@ -19,7 +19,7 @@ export function usePagedQuery<Row>(
   readPage: (executor: SqlExecutor, offset: number) => Promise<Row[]>,
 ): PagedRows<Row> {
   const { store } = useDiary();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const { data, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => readPage(store, pageParam),
@@ -27,7 +27,7 @@ export function usePagedQuery<Row>(
     getNextPageParam: (page, _pages, offset) =>
       page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
     placeholderData: keepPreviousData,
-    subscribed: isFocused,
+    enabled: () => navigation.isFocused(),
   });
   const rows = useMemo(() => data?.pages.flat(), [data]);
   const requestedKey = JSON.stringify(queryKey);

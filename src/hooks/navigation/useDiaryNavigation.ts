@@ -45,9 +45,10 @@ export function useDiaryNavigation(): DiaryNavigation {
 
     async function openPage(page: Page, date?: string): Promise<void> {
       if (!(await confirmSaved())) return;
-      if (date) atomStore.set(selectedDateAtom, clampDate(date));
+
       const history = atomStore.get(pageHistoryAtom);
       showPage(page, history.at(-1) === page ? history : [...history, page]);
+      if (date) atomStore.set(selectedDateAtom, clampDate(date));
     }
 
     const openScreen: DiaryNavigation['openScreen'] = async (name, params) => {
