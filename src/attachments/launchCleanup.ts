@@ -5,30 +5,29 @@ import { type AttachmentServices, deleteOrphanFiles } from './attachImage';
 import { attachPendingImages } from './pendingImages';
 import { deleteExpiredExports, discardFile, listModuleCopies } from './temporaryFiles';
 
-/** Runs once `diary` is on screen. Never rejects: the next launch repeats a step that fails. */
-export async function runLaunchCleanup(
-  services: AttachmentServices & StorageServices,
+/** Attaches the result of an interrupted picker, then deletes the copies that earlier runs left. */
+export async function processPickerCopies(
+  services: AttachmentServices,
   diary: Diary,
   onImagesAttached: () => void,
 ): Promise<void> {
-  const { fileSystem } = services;
+  // Listed first, so that a file which the user picks in the meantime is not deleted.
+  const copyUris = await listModuleCopies(services.fileSystem);
+  if (await attachPendingImages(services, diary)) onImagesAttached();
+  for (const uri of copyUris) await discardFile(services.fileSystem, uri);
+}
 
-  async function processPickerCopies(): Promise<void> {
-    // Listed first, so that a copy which the user picks in the meantime is not deleted.
-    const copyUris = await listModuleCopies(fileSystem);
-    if (await attachPendingImages(services, diary)) onImagesAttached();
-    for (const uri of copyUris) await discardFile(fileSystem, uri);
-  }
-
-  const steps = [
-    () => deleteGenerations(services, (generation) => generation < diary.generation),
-    processPickerCopies,
-    () => deleteOrphanFiles(services, diary),
-    () => deleteExpiredExports(fileSystem),
-  ];
-  for (const [index, runStep] of steps.entries()) {
-    await runStep().catch((cause: unknown) =>
-      logWarning(`launch cleanup step ${index} failed`, cause),
-    );
+/** Never rejects: the next launch repeats a step that fails. */
+export async function deleteUnusedFiles(
+  services: AttachmentServices & StorageServices,
+  diary: Diary,
+): Promise<void> {
+  const results = await Promise.allSettled([
+    deleteGenerations(services, (generation) => generation < diary.generation),
+    deleteOrphanFiles(services, diary),
+    deleteExpiredExports(services.fileSystem),
+  ]);
+  for (const result of results) {
+    if (result.status === 'rejected') logWarning('deleteUnusedFiles failed', result.reason);
   }
 }

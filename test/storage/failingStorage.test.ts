@@ -1,6 +1,6 @@
 import { attachImage } from '@/attachments/attachImage';
 import { deleteAttachmentFiles } from '@/attachments/attachmentFiles';
-import { runLaunchCleanup } from '@/attachments/launchCleanup';
+import { deleteUnusedFiles } from '@/attachments/launchCleanup';
 import { createBackup } from '@/backup/createBackup';
 import { deleteAllData, discardStagingDiary } from '@/backup/replaceDiary';
 import { type Change, commitChange } from '@/storage/changes';
@@ -39,7 +39,7 @@ function createDeletion(change: Change<string[]>): Operation {
 async function launchDiary(services: TestServices) {
   const diary = await openDiary(services);
   await discardStagingDiary(services);
-  await runLaunchCleanup(services, diary, () => {});
+  await deleteUnusedFiles(services, diary);
   return diary;
 }
 

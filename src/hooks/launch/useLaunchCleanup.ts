@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { runLaunchCleanup } from '@/attachments/launchCleanup';
+import { deleteUnusedFiles, processPickerCopies } from '@/attachments/launchCleanup';
 import { useDiary } from '@/providers/DiaryProvider';
 import { useServices } from '@/providers/ServicesProvider';
+import { logWarning } from '@/utils/log';
 
-/** Listing a directory blocks JavaScript, so it waits until the first page has rendered. */
+/** Listing the attachments blocks JavaScript, so it waits until the first page has its data. */
 const CLEANUP_DELAY_MS = 1_000;
 
 export function useLaunchCleanup(): void {
@@ -14,10 +15,10 @@ export function useLaunchCleanup(): void {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    const timeoutId = setTimeout(
-      () => void runLaunchCleanup(services, diary, () => void queryClient.invalidateQueries()),
-      CLEANUP_DELAY_MS,
+    processPickerCopies(services, diary, () => void queryClient.invalidateQueries()).catch(
+      (cause: unknown) => logWarning('processPickerCopies failed', cause),
     );
+    const timeoutId = setTimeout(() => void deleteUnusedFiles(services, diary), CLEANUP_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [services, diary, queryClient]);
 }
