@@ -2,6 +2,7 @@ import '../global.css';
 import './preview.css';
 
 import { registerRootComponent } from 'expo';
+import { Dimensions } from 'react-native';
 
 import { createPreviewServices } from './createPreviewServices';
 import { PhoneFrame } from './PhoneFrame';
@@ -26,6 +27,7 @@ async function startApp(): Promise<void> {
   // Any condition of the simulator can be set from the URL, such as ?storage=failReads.
   Object.assign(simulator, Object.fromEntries(parameters));
 
+  Dimensions.get('window').fontScale = Number(parameters.get('fontScale') ?? 1);
   document.addEventListener('mousedown', keepInputFocus, true);
   document.addEventListener('visibilitychange', () =>
     simulator.setAppStatus(document.hidden ? 'background' : 'active'),

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { expect, type Page, test } from '@playwright/test';
 
+import { applyFontScale } from '../../test/e2e/largeText';
 import { openPreview } from '../../test/e2e/preview';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -32,6 +33,7 @@ export function captureScene(
     await openPreview(page, query);
     await visit(page, async (imageName) => {
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await applyFontScale(page);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, project.name, `${imageName}.png`),
       });

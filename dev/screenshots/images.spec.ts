@@ -6,7 +6,9 @@ captureScene('images', 'camera=denied', async (page, capture) => {
   await capture('image-source');
   await press(page, 'Take photo');
   await capture('camera-denied');
-  await press(page, 'Not now', 'Add image');
+  await press(page, 'Not now');
+  await capture('meeting-images');
+  await press(page, 'Add image');
   await simulate(page, { slowWork: 'paused' });
   await chooseFiles(page, 'Choose from library', ['assets/icon.png', 'package.json']);
   await capture('image-progress');

@@ -20,7 +20,7 @@ function matchName(name: Name) {
   return typeof name === 'string' ? new RegExp(`^${name}(,|$)`) : name;
 }
 
-function getAccessibleName(element: ReactTestInstance) {
+export function getAccessibleName(element: ReactTestInstance) {
   return (
     element.props.accessibilityLabel ??
     element.props['aria-label'] ??

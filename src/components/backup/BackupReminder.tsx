@@ -6,7 +6,7 @@ import { FormRow } from '@/components/form/FormRow';
 import { Icon } from '@/components/text/Icon';
 import { useBackupStatus } from '@/hooks/backup/useBackupStatus';
 
-const CAPTION = 'A month of changes is only on this phone.';
+const CAPTION = '30 days of changes have no backup.';
 
 export function BackupReminder(): ReactNode {
   const { isReminderDue, dismissReminder, openCreateBackup } = useBackupStatus();

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { AppText } from '@/components/text/AppText';
 import type { ColorToken } from '@/lib/colors';
 import { MOTION_DURATION_MS } from '@/lib/layout';
+import { MAX_HEADER_FONT_SCALE } from '@/lib/typography';
 import { useColors } from '@/providers/ThemeProvider';
 
 import { Touchable } from './Touchable';
@@ -57,6 +58,7 @@ export function SegmentedControl<Value extends string>({
             color={segment.value === value ? selectedColor : 'textSecondary'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {segment.label}
           </AppText>

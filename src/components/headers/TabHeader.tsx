@@ -52,7 +52,7 @@ export function TabHeader({
             <View className="h-11 justify-center">{heading}</View>
           )}
         </View>
-        <View className={`flex-row ${isCompact ? '-mr-1.5 gap-1' : 'gap-1.5'}`}>
+        <View className={`flex-row ${isCompact ? '-mr-2 gap-0.5' : 'gap-1.5'}`}>
           {children}
           <RoundButton
             icon="settings-outline"

@@ -56,7 +56,11 @@ export function MonthCell({
           key={id}
           className={`mb-0.5 flex-row items-center gap-px rounded py-px pl-0.5 ${kind === 'meeting' ? 'bg-meetingTint' : 'bg-accentTint'}`}
         >
-          {important && <Icon name="star" size={8} color="importantMarker" />}
+          {important && (
+            <View className="self-start pt-0.5">
+              <Icon name="star" size={8} color="importantMarker" />
+            </View>
+          )}
           <View className="flex-1">
             <WordLines
               text={title}

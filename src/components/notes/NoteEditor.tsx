@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { ChipButton } from '@/components/buttons/ChipButton';
+import { ChipRow } from '@/components/buttons/ChipRow';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { SaveIndicator } from '@/components/feedback/SaveIndicator';
 import { LineField } from '@/components/form/LineField';
@@ -57,9 +58,11 @@ export function NoteEditor({ note, isNew }: { note: Note; isNew: boolean }): Rea
               style={{ maxHeight: 112, paddingTop: 5, paddingBottom: 5 }}
               onSubmitEditing={() => bodyRef.current?.focus()}
             />
-            <View className="-mt-1 flex-row flex-wrap gap-x-2">
-              <NoteDateChip draft={editor.dateDraft} />
-              <ChipButton icon="image-outline" label="Add image" onPress={editor.addImages} />
+            <View className="-mx-4 -mt-1">
+              <ChipRow>
+                <NoteDateChip draft={editor.dateDraft} />
+                <ChipButton icon="image-outline" label="Add image" onPress={editor.addImages} />
+              </ChipRow>
             </View>
           </View>
           <ThumbnailStrip attachments={editor.attachments} />

@@ -28,7 +28,8 @@ export const MiniMonth = memo(function MiniMonth({ monthKey, marks }: MiniMonthP
   );
 
   return (
-    <View className="w-1/3 px-[1%]">
+    // Below its minimum width the day numbers would touch, so a narrow screen gets two columns.
+    <View className="w-[33%] min-w-[110px] grow px-1">
       <Touchable
         aria-label={formatMonthName(monthKey)}
         hitSlop={{ top: 8 }}
