@@ -14,7 +14,7 @@ export const USES_24_HOUR_CLOCK = new Intl.DateTimeFormat(undefined, {
 export type TimeParts = { digits: string; dayPeriod: 'AM' | 'PM' | null };
 
 /** Converts `HH:mm` to minutes since midnight. */
-export function getMinuteOfDay(time: string): number {
+function getMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 

@@ -17,7 +17,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { top } = useSafeAreaInsets();
   // On iOS a modal is a card that starts below the status bar.
-  const paddingTop = isModal && Platform.OS === 'ios' ? 8 : top;
+  const paddingTop = isModal && Platform.OS === 'ios' ? 8 : Math.max(top, 12);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop }}>
