@@ -36,13 +36,14 @@ export function listNotePage(
   query: string,
   offset: number,
 ): Promise<NoteSummary[]> {
-  const match = buildMatchCondition('searchEntries.text', query);
-  // CROSS JOIN keeps notes as the outer loop, so that its index supplies the order.
+  const match = buildMatchCondition('text', query);
+  const condition = isBlank(query)
+    ? 'TRUE'
+    : `id IN (SELECT recordId FROM searchEntries WHERE kind = 'note' AND ${match.sql})`;
   return readRecords(
     executor,
-    `SELECT ${SUMMARY_COLUMNS} FROM notes
-     CROSS JOIN searchEntries ON recordId = notes.id AND kind = 'note'
-     WHERE ${match.sql} ORDER BY updatedAt DESC, notes.rowid DESC LIMIT ? OFFSET ?`,
+    `SELECT ${SUMMARY_COLUMNS} FROM notes INDEXED BY notesByUpdatedAt
+     WHERE ${condition} ORDER BY updatedAt DESC, notes.rowid DESC LIMIT ? OFFSET ?`,
     [...match.params, PAGE_SIZE, offset],
   );
 }

@@ -35,7 +35,7 @@ export function usePagedQuery<Row>(
   if (!isPlaceholderData && listKey !== requestedKey) setListKey(requestedKey);
 
   function loadNextPage(): void {
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    if (hasNextPage && navigation.isFocused()) void fetchNextPage({ cancelRefetch: false });
   }
 
   // The previous query's lack of rows must not show as this query's empty state.

@@ -131,7 +131,7 @@ export const CREATE_TABLES: string[] = [
     text TEXT NOT NULL,
     PRIMARY KEY (date, kind, recordId, itemIndex DESC)
   ) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX searchEntriesByRecord ON searchEntries (recordId, kind)',
+  'CREATE INDEX searchEntriesByRecord ON searchEntries (recordId, kind, title)',
   'CREATE INDEX searchEntriesBySeries ON searchEntries (seriesId, date) WHERE seriesId IS NOT NULL',
 
   // Search text is normalized in TypeScript. Triggers cover the changes that need no new text.
