@@ -6,6 +6,7 @@ import {
   deleteGeneration,
   type Diary,
   findActiveGeneration,
+  getStagingGeneration,
   type StorageServices,
 } from '@/storage/generations';
 import { getSettings, updateSettings } from '@/storage/settings';
@@ -20,7 +21,7 @@ const enqueueStaging = createTaskQueue();
 /** Never rejects: launch and the next build also delete the staging generation. */
 async function deleteStaging(services: StorageServices): Promise<void> {
   try {
-    await deleteGeneration(services, ((await findActiveGeneration(services.fileSystem)) ?? 0) + 1);
+    await deleteGeneration(services, await getStagingGeneration(services.fileSystem));
   } catch (error) {
     logWarning('deleting the staging generation failed', error);
   }

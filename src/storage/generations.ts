@@ -5,6 +5,7 @@ import { joinUri } from '@/utils/uris';
 
 import { getDatabaseVersion, migrateStore } from './migrations/migrate';
 
+const FIRST_GENERATION = 1;
 const GENERATION_NAME_PATTERN = /^diary-(\d+)$/;
 
 export type StorageServices = { database: DatabaseService; fileSystem: FileSystemService };
@@ -74,9 +75,14 @@ export async function deleteGeneration(
   await fileSystem.deleteDirectory(directoryUri);
 }
 
+/** Staging is deleted freely, so it is never the first generation. */
+export async function getStagingGeneration(fileSystem: FileSystemService): Promise<number> {
+  return ((await findActiveGeneration(fileSystem)) ?? FIRST_GENERATION) + 1;
+}
+
 /** Creates the next generation, empty. Launch ignores it until `commitDiary` succeeds. */
 export async function createStagingDiary(services: StorageServices): Promise<Diary> {
-  const generation = ((await findActiveGeneration(services.fileSystem)) ?? 0) + 1;
+  const generation = await getStagingGeneration(services.fileSystem);
   await deleteGeneration(services, generation);
   const diary = await openGeneration(services, generation);
   await migrateStore(diary.store);
@@ -92,7 +98,8 @@ export async function commitDiary({ fileSystem }: StorageServices, diary: Diary)
 export async function openDiary(services: StorageServices): Promise<Diary> {
   const generation = await findActiveGeneration(services.fileSystem);
   if (generation === null) {
-    const firstDiary = await createStagingDiary(services);
+    const firstDiary = await openGeneration(services, FIRST_GENERATION);
+    await migrateStore(firstDiary.store);
     await commitDiary(services, firstDiary);
     return firstDiary;
   }
