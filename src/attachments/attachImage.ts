@@ -31,7 +31,7 @@ export type AttachOutcome = 'attached' | 'unreadable' | 'rejected';
 /** Keeps orphan deletion out of the interval in which a file exists without its row. */
 const enqueueFileChange = createTaskQueue();
 
-/** Returns null for an image that cannot be decoded. A full disk is not the image's fault, and throws. */
+/** Returns null for an image that cannot be decoded. Throws if the cause is a full disk. */
 export async function encodeIfReadable(
   { images, fileSystem }: AttachmentServices,
   sourceUri: string,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildActionItem,
@@ -66,6 +66,15 @@ test.each([
   await changeDay();
 
   expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
+});
+
+test('a pager that loses its offset without a swipe stays on its day', async () => {
+  await launchApp();
+
+  fireEvent.scroll(screen.getByTestId('day-pager'), { nativeEvent: { contentOffset: { x: 0 } } });
+  await advanceTime();
+
+  expect(screen.getByText('10 March 2027 · Today')).toBeOnTheScreen();
 });
 
 test('the last supported day has no next day', async () => {

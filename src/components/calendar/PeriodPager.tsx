@@ -21,7 +21,7 @@ export function PeriodPager({ period, renderPage }: PeriodPagerProps): ReactNode
   const { selectDate } = useDiaryNavigation();
   const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  const isTurning = useRef(false);
+  const phase = useRef<'resting' | 'swiping' | 'turning'>('resting');
   const [swipedDate, setSwipedDate] = useState<string | null>(null);
 
   const dates = [period.previousDate, period.date, period.nextDate].filter((date) => date !== null);
@@ -31,24 +31,29 @@ export function PeriodPager({ period, renderPage }: PeriodPagerProps): ReactNode
     scrollRef.current?.scrollTo({ x: currentOffset, animated: false });
   }, [period.date, currentOffset]);
 
+  function showCurrentPage(): void {
+    scrollRef.current?.scrollTo({ x: currentOffset, animated: false });
+  }
+
   async function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): Promise<void> {
+    if (phase.current === 'turning') return;
     const offset = event.nativeEvent.contentOffset.x;
     const pageIndex = Math.round(offset / width);
-    const date = dates[pageIndex] ?? period.date;
-    const isOnPage = Math.abs(offset - pageIndex * width) <= OFFSET_TOLERANCE_PT;
 
-    // Events from the finished swipe can still arrive, until the view is back on the current page.
-    if (date === period.date) isTurning.current = false;
-    if (isTurning.current) return;
-
-    if (!isOnPage) {
+    if (Math.abs(offset - pageIndex * width) > OFFSET_TOLERANCE_PT) {
+      phase.current = 'swiping';
       setSwipedDate(period.date);
       return;
     }
+
+    const date = dates[pageIndex] ?? period.date;
     if (date !== period.date) {
-      isTurning.current = true;
-      if (!(await selectDate(date))) scrollRef.current?.scrollTo({ x: currentOffset });
+      // A swipe passes between two pages. A jump is a late event or a view that lost its offset.
+      const isSwipe = phase.current === 'swiping';
+      phase.current = 'turning';
+      if (!isSwipe || !(await selectDate(date))) showCurrentPage();
     }
+    phase.current = 'resting';
     setSwipedDate(null);
   }
 
@@ -63,7 +68,7 @@ export function PeriodPager({ period, renderPage }: PeriodPagerProps): ReactNode
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       contentOffset={{ x: currentOffset, y: 0 }}
-      onContentSizeChange={() => scrollRef.current?.scrollTo({ x: currentOffset, animated: false })}
+      onContentSizeChange={showCurrentPage}
       onScroll={handleScroll}
       onMomentumScrollEnd={handleScroll}
     >
