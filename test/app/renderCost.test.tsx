@@ -79,7 +79,7 @@ test('a change re-renders only the affected month of the Year calendar', async (
 });
 
 describe.each([
-  ['Day', 8, () => pickValue(/go to date$/, '2027-04-14')],
+  ['Day', 9, () => pickValue(/go to date$/, '2027-04-14')],
   ['Week', 3, () => press('Week', 'tab')],
   ['Month', 6, () => openTab('Month')],
   ['Year calendar', 1, () => openTab('Year')],

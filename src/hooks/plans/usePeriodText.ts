@@ -4,6 +4,8 @@ import type { PlanItem, PlanScope } from '@/lib/schemas/planItem';
 import { listPeriodMemos, PERIOD_MEMOS } from '@/storage/periodMemos';
 import { listPlanItems, PLAN_ITEMS } from '@/storage/planItems';
 
+import { useUnfinishedCount } from './useUnfinishedPlans';
+
 export type PeriodText = { planItems: PlanItem[]; memoText: string };
 
 export function usePlanItems(
@@ -33,5 +35,9 @@ export function usePeriodText(
 ): PeriodText | undefined {
   const planItems = usePlanItems(scope, periodKey);
   const memos = usePeriodMemos(scope, periodKey);
-  return planItems && memos && { planItems, memoText: memos[0]?.text ?? '' };
+  // Loaded with the page, so that the row which offers to move them does not shift it afterwards.
+  const unfinishedCount = useUnfinishedCount(scope, periodKey);
+
+  if (!planItems || !memos || unfinishedCount === undefined) return undefined;
+  return { planItems, memoText: memos[0]?.text ?? '' };
 }

@@ -15,15 +15,19 @@ import { formatCount } from '@/utils/text';
 
 type UnfinishedPlans = { itemCount: number; moveItems: () => Promise<void> };
 
+export function useUnfinishedCount(scope: PlanScope, periodKey: string): number | undefined {
+  // With this key prefix, an autosave of any plan of the scope refreshes the count.
+  const queryKey = [PLAN_ITEMS.name, scope, 'unfinishedCount', periodKey];
+  return useDiaryQuery(queryKey, (executor) =>
+    countUnfinishedPlanItems(executor, scope, periodKey),
+  );
+}
+
 export function useUnfinishedPlans(scope: PlanScope, periodKey: string): UnfinishedPlans {
   const runWrite = useDiaryWrite();
   const confirmSaved = useConfirmSaved();
   const setToast = useSetAtom(toastAtom);
-  // With this key prefix, an autosave of any plan of the scope refreshes the count.
-  const queryKey = [PLAN_ITEMS.name, scope, 'unfinishedCount', periodKey];
-  const itemCount =
-    useDiaryQuery(queryKey, (executor) => countUnfinishedPlanItems(executor, scope, periodKey)) ??
-    0;
+  const itemCount = useUnfinishedCount(scope, periodKey) ?? 0;
 
   async function undoMove(originalItems: PlanItem[]): Promise<void> {
     if (!(await confirmSaved())) return;
