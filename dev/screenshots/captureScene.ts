@@ -13,7 +13,7 @@ const EXPECTED_WARNING = /^\[Dayfolio\]|simulated|props\.pointerEvents is deprec
 
 type Capture = (imageName: string) => Promise<void>;
 
-/** Declares one walk through the app. It fails on any unexpected console warning. */
+/** Declares one navigation sequence. It fails on any unexpected console warning. */
 export function captureScene(
   title: string,
   query: string,

@@ -43,3 +43,14 @@ export type OpenSheet = {
 };
 
 export const sheetAtom = atom<OpenSheet | null>(null);
+
+/** Dismisses the open sheet first, because its caller is still awaiting a result. */
+export const openSheetAtom = atom(null, (get, set, sheet: OpenSheet) => {
+  get(sheetAtom)?.close(null);
+  set(sheetAtom, sheet);
+});
+
+/** Leaves a sheet that has already replaced the one with `sheetId`. */
+export const removeSheetAtom = atom(null, (get, set, sheetId: string) => {
+  if (get(sheetAtom)?.id === sheetId) set(sheetAtom, null);
+});

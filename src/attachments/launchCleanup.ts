@@ -1,4 +1,4 @@
-import { deleteGenerations, type Diary, type StorageServices } from '@/storage/generations';
+import { deleteOlderGenerations, type Diary, type StorageServices } from '@/storage/generations';
 import { logWarning } from '@/utils/log';
 
 import { type AttachmentServices, deleteOrphanFiles } from './attachImage';
@@ -23,7 +23,7 @@ export async function deleteUnusedFiles(
   diary: Diary,
 ): Promise<void> {
   const results = await Promise.allSettled([
-    deleteGenerations(services, (generation) => generation < diary.generation),
+    deleteOlderGenerations(services, diary),
     deleteOrphanFiles(services, diary),
     deleteExpiredExports(services.fileSystem),
   ]);

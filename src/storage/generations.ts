@@ -118,11 +118,12 @@ export async function openDiary(services: StorageServices): Promise<Diary> {
   }
 }
 
-/** Call only after the active generation has been opened and read. */
-export async function deleteGenerations(
+/** Call only after `activeDiary` has been opened and read. */
+export async function deleteOlderGenerations(
   services: StorageServices,
-  shouldDelete: (generation: number) => boolean,
+  activeDiary: Diary,
 ): Promise<void> {
-  for (const generation of (await listGenerations(services.fileSystem)).filter(shouldDelete))
-    await deleteGeneration(services, generation);
+  for (const generation of await listGenerations(services.fileSystem)) {
+    if (generation < activeDiary.generation) await deleteGeneration(services, generation);
+  }
 }

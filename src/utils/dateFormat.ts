@@ -1,6 +1,7 @@
 import type { WeekStart } from '@/lib/schemas/settings';
 
 import { countDaysBetween, type DateRange, getDayOfMonth, getWeekdayIndex } from './dates';
+import { getMonthKey } from './months';
 import { formatCount } from './text';
 
 // Tables instead of Intl, which is too slow on Android to call once per calendar cell.
@@ -91,7 +92,7 @@ export function formatRelativeDate(date: string, today: string): string {
 
 /** "8 – 14 March 2027", "29 Mar – 4 Apr 2027" or "28 Dec 2026 – 3 Jan 2027". */
 export function formatDateRange({ firstDate, lastDate }: DateRange): string {
-  if (firstDate.slice(0, 7) === lastDate.slice(0, 7))
+  if (getMonthKey(firstDate) === getMonthKey(lastDate))
     return `${getDayOfMonth(firstDate)} – ${formatFullDate(lastDate)}`;
   return `${formatShortDate(firstDate, lastDate)} – ${formatShortDate(lastDate, lastDate)} ${lastDate.slice(0, 4)}`;
 }

@@ -13,6 +13,7 @@ import {
   getWeekdayIndex,
   isWeekend,
 } from './dates';
+import { getMonthKey } from './months';
 import { formatNumber } from './text';
 
 const WEEK_ORDINALS = ['first', 'second', 'third', 'fourth', 'last'];
@@ -27,10 +28,10 @@ function getWeekOfMonth(date: string): number {
 
 /** A fifth weekday that the target month lacks becomes its last. */
 function addMonthsByWeekday(date: string, monthCount: number): string {
-  const firstOfMonth = addMonths(`${date.slice(0, 7)}-01`, monthCount);
+  const firstOfMonth = addMonths(`${getMonthKey(date)}-01`, monthCount);
   const weekdayOffset = (getWeekdayIndex(date) - getWeekdayIndex(firstOfMonth) + 7) % 7;
   const candidate = addDays(firstOfMonth, weekdayOffset + 7 * getWeekOfMonth(date));
-  return candidate.startsWith(firstOfMonth.slice(0, 7)) ? candidate : addDays(candidate, -7);
+  return candidate.startsWith(getMonthKey(firstOfMonth)) ? candidate : addDays(candidate, -7);
 }
 
 function getDateAtStep({ startDate, frequency }: Recurrence, step: number): string {

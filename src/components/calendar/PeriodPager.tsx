@@ -21,7 +21,7 @@ export function PeriodPager({ period, renderPage }: PeriodPagerProps): ReactNode
   const { selectDate } = useDiaryNavigation();
   const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  const phase = useRef<'resting' | 'swiping' | 'turning'>('resting');
+  const phase = useRef<'idle' | 'swiping' | 'selecting'>('idle');
   const [swipedDate, setSwipedDate] = useState<string | null>(null);
 
   const dates = [period.previousDate, period.date, period.nextDate].filter((date) => date !== null);
@@ -36,7 +36,7 @@ export function PeriodPager({ period, renderPage }: PeriodPagerProps): ReactNode
   }
 
   async function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): Promise<void> {
-    if (phase.current === 'turning') return;
+    if (phase.current === 'selecting') return;
     const offset = event.nativeEvent.contentOffset.x;
     const pageIndex = Math.round(offset / width);
 
@@ -50,10 +50,10 @@ export function PeriodPager({ period, renderPage }: PeriodPagerProps): ReactNode
     if (date !== period.date) {
       // A swipe passes between two pages. A jump is a late event or a view that lost its offset.
       const isSwipe = phase.current === 'swiping';
-      phase.current = 'turning';
+      phase.current = 'selecting';
       if (!isSwipe || !(await selectDate(date))) showCurrentPage();
     }
-    phase.current = 'resting';
+    phase.current = 'idle';
     setSwipedDate(null);
   }
 

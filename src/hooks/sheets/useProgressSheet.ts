@@ -1,6 +1,6 @@
 import { useStore } from 'jotai';
 
-import { sheetAtom } from '@/atoms/sheet';
+import { openSheetAtom, removeSheetAtom } from '@/atoms/sheet';
 import { generateId } from '@/utils/ids';
 
 export type ReportProgress = (title: string, fraction?: number) => void;
@@ -14,13 +14,11 @@ export function useProgressSheet(): <Result>(
   return async (task) => {
     const id = generateId();
     function close(): void {
-      atomStore.set(sheetAtom, (sheet) => (sheet?.id === id ? null : sheet));
+      atomStore.set(removeSheetAtom, id);
     }
     try {
       return await task((title, fraction) => {
-        // Whoever opened another sheet is still awaiting its result.
-        atomStore.get(sheetAtom)?.close(null);
-        atomStore.set(sheetAtom, { id, close, content: { type: 'progress', title, fraction } });
+        atomStore.set(openSheetAtom, { id, close, content: { type: 'progress', title, fraction } });
       });
     } finally {
       close();

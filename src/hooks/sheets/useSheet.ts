@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 
 import {
   type ActionSheetContent,
-  sheetAtom,
+  openSheetAtom,
+  removeSheetAtom,
   type SheetContent,
   type SheetOption,
 } from '@/atoms/sheet';
@@ -19,14 +20,13 @@ export function useSheet(): ShowSheet {
   return useCallback(
     <Result>(content: SheetContent) => {
       Keyboard.dismiss();
-      atomStore.get(sheetAtom)?.close(null);
       return new Promise<Result | null>((resolve) => {
         const id = generateId();
         function close(result: unknown): void {
-          atomStore.set(sheetAtom, (sheet) => (sheet?.id === id ? null : sheet));
+          atomStore.set(removeSheetAtom, id);
           resolve(result as Result | null);
         }
-        atomStore.set(sheetAtom, { id, content, close });
+        atomStore.set(openSheetAtom, { id, content, close });
       });
     },
     [atomStore],
